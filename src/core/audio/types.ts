@@ -1,0 +1,3 @@
+export interface AudioApi {}
+
+export type AudioEvent = { type: 'audio' };

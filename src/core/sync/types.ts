@@ -1,0 +1,3 @@
+export interface SyncApi {}
+
+export type SyncEvent = { type: 'sync' };

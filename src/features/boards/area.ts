@@ -1,0 +1,3 @@
+import type { AreaUi } from '../areas/types';
+
+export const boardsArea: AreaUi = { layout: 'list', useCreateActions: () => [], kinds: {} };

@@ -1,0 +1,3 @@
+export function FirstLaunchGate({ children }: { children: React.ReactNode }): React.ReactNode {
+  return children;
+}

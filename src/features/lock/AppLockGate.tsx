@@ -1,0 +1,3 @@
+export function AppLockGate({ children }: { children: React.ReactNode }): React.ReactNode {
+  return children;
+}

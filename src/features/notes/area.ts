@@ -1,0 +1,3 @@
+import type { AreaUi } from '../areas/types';
+
+export const notesArea: AreaUi = { layout: 'list', useCreateActions: () => [], kinds: {} };

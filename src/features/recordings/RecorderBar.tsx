@@ -1,0 +1,3 @@
+export function RecorderBar(): React.ReactNode {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { AreaUi } from '../areas/types';
+
+export const recordingsArea: AreaUi = { layout: 'list', useCreateActions: () => [], kinds: {} };

@@ -1,0 +1,3 @@
+import type { AreaUi } from '../areas/types';
+
+export const sketchesArea: AreaUi = { layout: 'list', useCreateActions: () => [], kinds: {} };
