@@ -1,0 +1,45 @@
+export interface CellError {
+  error: '#CYCLE' | '#DIV0' | '#VALUE' | '#REF' | '#ERROR';
+}
+
+export const CYCLE: CellError = { error: '#CYCLE' };
+export const DIVISION_BY_ZERO: CellError = { error: '#DIV0' };
+export const NOT_A_NUMBER: CellError = { error: '#VALUE' };
+export const MISSING_CELL: CellError = { error: '#REF' };
+export const MALFORMED: CellError = { error: '#ERROR' };
+
+/** Null is an empty cell. */
+export type Value = number | string | CellError | null;
+
+/** What was typed, by address, with numbers in the stored notation: ASCII digits and a decimal point. */
+export type Cells = Record<string, string>;
+
+export function isError(value: Value): value is CellError {
+  return typeof value === 'object' && value !== null;
+}
+
+export function isFormula(input: string): boolean {
+  return input.startsWith('=');
+}
+
+export function isStoredNumber(input: string): boolean {
+  return /^-?(\d+(\.\d*)?|\.\d+)$/.test(input);
+}
+
+/** The value of anything but a formula. */
+export function literalValue(input: string): Value {
+  if (input === '') return null;
+  return isStoredNumber(input) ? finite(Number(input)) : input;
+}
+
+export function finite(result: number): number | CellError {
+  return Number.isFinite(result) ? result : NOT_A_NUMBER;
+}
+
+const ROUNDING_NOISE = 2 ** -49;
+
+/** Terms that cancel leave zero, not binary rounding noise, so 1 ÷ (0.1 + 0.2 − 0.3) is #DIV0. */
+export function add(left: number, right: number): number {
+  const sum = left + right;
+  return Math.abs(sum) < Math.abs(left) * ROUNDING_NOISE && !Number.isInteger(sum) ? 0 : sum;
+}
