@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useTheme, type ThemeColors } from '@/theme';
+import { Glyph, Label } from '../themed';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { surface: 'bg-accent', ink: 'onAccent' },
+  secondary: { surface: 'border border-outline bg-card', ink: 'text' },
+  quiet: { surface: '', ink: 'accent' },
+  danger: { surface: 'border border-danger bg-card', ink: 'danger' },
+} as const satisfies Record<string, { surface: string; ink: keyof ThemeColors }>;
+
+interface ButtonProps {
+  label: string;
+  icon?: LucideIcon;
+  variant?: keyof typeof VARIANTS;
+  disabled?: boolean;
+  busy?: boolean;
+  className?: string;
+  onPress(): void;
+}
+
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  disabled,
+  busy,
+  className = '',
+  onPress,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { surface, ink } = VARIANTS[variant];
+  return (
+    <Touchable
+      label={label}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      onPress={() => onPress()}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${surface} ${disabled ? 'opacity-50' : ''} ${className}`}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden size={18} color={colors[ink]} />
+      ) : (
+        icon && <Glyph icon={icon} size={18} tone={ink} />
+      )}
+      <Label variant="button" tone={ink} className="shrink text-center">
+        {label}
+      </Label>
+    </Touchable>
+  );
+}

@@ -1,0 +1,74 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/theme';
+import { useIsWide } from '../layout/useIsWide';
+import { Dialog, type PanelProps } from './Dialog';
+import { Layer } from './Layer';
+import { PanelTitle } from './PanelTitle';
+
+// The library's own handle and background announce themselves as sliders, in English.
+function Grip(): ReactNode {
+  return (
+    <View className="h-6 items-center justify-center">
+      <View className="h-1 w-10 rounded-chip bg-outline" />
+    </View>
+  );
+}
+
+function Paper({ style }: BottomSheetBackgroundProps): ReactNode {
+  const { colors, radii, borderWidth } = useTheme();
+  const corners = { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet };
+  return (
+    <View
+      pointerEvents="none"
+      style={[style, corners, { backgroundColor: colors.sheet, borderColor: colors.hairline, borderWidth }]}
+    />
+  );
+}
+
+function RisingSheet({ title, onClose, children }: PanelProps): ReactNode {
+  const sheet = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const { motion } = useTheme();
+
+  function draggedDown(): void {
+    onClose();
+    // Its owner may keep it open, to ask about unsaved work.
+    sheet.current?.expand();
+  }
+
+  return (
+    <Layer label={title} onClose={onClose}>
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        animateOnMount={motion.shortMs > 0}
+        animationConfigs={{ duration: motion.shortMs }}
+        topInset={insets.top + 24}
+        handleComponent={Grip}
+        backgroundComponent={Paper}
+        onClose={draggedDown}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-3 px-6" style={{ paddingBottom: insets.bottom + 24 }}>
+            <PanelTitle title={title} onClose={onClose} />
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Layer>
+  );
+}
+
+/** Rises from the bottom on a phone, and is centred on a wide window. */
+export function Sheet(props: PanelProps): ReactNode {
+  const isWide = useIsWide();
+  if (!props.open) return null;
+  return isWide ? <Dialog {...props} /> : <RisingSheet {...props} />;
+}
