@@ -1,10 +1,15 @@
-import { z } from 'zod';
 import { defineKind } from '../kinds/definition';
+import { lengthOf } from './edits';
+import { outlineOf, THUMBNAIL_COLUMNS } from './outline';
+import { recordingSchema } from './recording';
 
 export const recordingKind = defineKind({
   area: 'recordings',
-  schema: z.object({}),
+  schema: recordingSchema,
   text: () => '',
-  preview: () => ({}),
-  attachmentIds: () => [],
+  preview: (recording) => ({
+    durationMs: lengthOf(recording.edits.trim),
+    peaks: outlineOf(recording, THUMBNAIL_COLUMNS),
+  }),
+  attachmentIds: (recording) => [recording.attachmentId],
 });

@@ -1,0 +1,108 @@
+import type { BlobReader } from '../media/types';
+import type { Media, Scheduler } from '../ports';
+import type { Edits } from './edits';
+import { normalGain, overlapping, peakRuns, planMix, rampGain, type Mix } from './mix';
+import { peakOf } from './peaks';
+import type { Recording } from './recording';
+import { BYTES_PER_FRAME, bytesOf, samplesOf, WAV_HEADER_BYTES, wavHeader } from './wav';
+import { AppError } from '../errors';
+
+const CHUNK_FRAMES = 1 << 18;
+
+export async function readTake(take: BlobReader, start: number, frames: number): Promise<Int16Array> {
+  const bytes = await take.read(WAV_HEADER_BYTES + start * BYTES_PER_FRAME, frames * BYTES_PER_FRAME);
+  if (bytes.length < frames * BYTES_PER_FRAME) throw new AppError('core.damagedItem');
+  return samplesOf(bytes);
+}
+
+/** Frames `start` to `end` of the mix, cut and faded. They may be the reader's own bytes: never change them. */
+async function* mixChunks(
+  take: BlobReader,
+  mix: Mix,
+  start: number,
+  end: number,
+): AsyncGenerator<Int16Array> {
+  for (const piece of overlapping(mix.pieces, start, end)) {
+    const last = Math.min(end, piece.end);
+    for (let from = Math.max(start, piece.start); from < last; from += CHUNK_FRAMES) {
+      const to = Math.min(last, from + CHUNK_FRAMES);
+      const stored = await readTake(take, piece.takeStart + from - piece.start, to - from);
+      const ramps = overlapping(mix.ramps, from, to);
+      const samples = ramps.length > 0 ? stored.slice() : stored;
+      for (const ramp of ramps) {
+        for (let frame = Math.max(from, ramp.start); frame < Math.min(to, ramp.end); frame++) {
+          samples[frame - from] = Math.round(samples[frame - from]! * rampGain(ramp, frame));
+        }
+      }
+      yield samples;
+    }
+  }
+}
+
+/**
+ * The exact gain that normalises a recording, without a pass over it: a run that is heard whole has its
+ * peak in the index, and one that is cut or faded is read only when it could be the loudest.
+ */
+export async function measureGain(take: BlobReader, recording: Recording): Promise<number> {
+  const mix = planMix(recording.edits, recording.sampleRate);
+  let loudest = 0;
+  for (const { start, end, peak } of [...peakRuns(mix, recording)].sort((a, b) => b.peak - a.peak)) {
+    if (peak <= loudest) break;
+    if (end - start === recording.framesPerPeak && overlapping(mix.ramps, start, end).length === 0) {
+      loudest = peak;
+    } else {
+      for await (const samples of mixChunks(take, mix, start, end))
+        loudest = Math.max(loudest, peakOf(samples));
+    }
+  }
+  return normalGain(loudest);
+}
+
+/** Looks samples up in a table of all 65,536 results, which is quicker than multiplying and rounding. */
+function amplifier(gain: number): (samples: Int16Array) => Int16Array {
+  if (gain === 1) return (samples) => samples;
+  const table = Int16Array.from({ length: 1 << 16 }, (_, bits) => Math.round(((bits << 16) >> 16) * gain));
+  return (samples) => {
+    const amplified = new Int16Array(samples.length);
+    for (let at = 0; at < samples.length; at++) amplified[at] = table[samples[at]! & 0xffff]!;
+    return amplified;
+  };
+}
+
+interface Rendering {
+  name: string;
+  sampleRate: number;
+  edits: Edits;
+  gain: number;
+  openTake(): Promise<BlobReader>;
+}
+
+/** A WAV file that is worked out as it is read, from any offset. Playback and export both read this. */
+export function renderWav(
+  { name, sampleRate, edits, gain, openTake }: Rendering,
+  scheduler: Scheduler,
+): Media {
+  const mix = planMix(edits, sampleRate);
+  const size = WAV_HEADER_BYTES + mix.frames * BYTES_PER_FRAME;
+  const amplify = amplifier(gain);
+
+  async function* stream(start = 0, end = size): AsyncGenerator<Uint8Array> {
+    if (start < WAV_HEADER_BYTES) yield wavHeader(sampleRate, mix.frames).subarray(start, end);
+    if (end <= WAV_HEADER_BYTES) return;
+    const firstFrame = Math.floor(Math.max(0, start - WAV_HEADER_BYTES) / BYTES_PER_FRAME);
+    const endFrame = Math.ceil((end - WAV_HEADER_BYTES) / BYTES_PER_FRAME);
+    let position = WAV_HEADER_BYTES + firstFrame * BYTES_PER_FRAME;
+    const take = await openTake();
+    try {
+      for await (const samples of mixChunks(take, mix, firstFrame, endFrame)) {
+        yield bytesOf(amplify(samples)).subarray(Math.max(0, start - position), end - position);
+        position += samples.byteLength;
+        await scheduler.breathe();
+      }
+    } finally {
+      await take.close();
+    }
+  }
+
+  return { name, mime: 'audio/wav', size, stream };
+}
