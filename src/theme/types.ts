@@ -1,4 +1,6 @@
+import type { ViewStyle } from 'react-native';
 import type { Area } from '@/core/kinds/areas';
+import type { TypefaceId } from './typefaces/catalogue';
 
 /** Each is also a NativeWind colour in kebab case: `bg-card`, `text-text-soft`, `border-hairline`. */
 export interface ThemeColors {
@@ -20,9 +22,11 @@ export interface ThemeColors {
   danger: string;
   onDanger: string;
   success: string;
+  /** Translucent, like `pressed`: it works over any surface. */
   hovered: string;
   pressed: string;
   selected: string;
+  /** The text or icon of a control that cannot be used. */
   disabled: string;
   focus: string;
   caret: string;
@@ -46,6 +50,64 @@ export interface ContentColors {
   viewer: { ground: string; text: string };
 }
 
+/** One SVG path of a drawing. */
+export interface Mark {
+  d: string;
+  fill?: string;
+  stroke?: string;
+  width?: number;
+  dash?: number[];
+  opacity?: number;
+  /** Square ends and mitred corners, as a ruling pen leaves. */
+  sharp?: boolean;
+  transform?: string;
+}
+
+export interface Illustration {
+  width: number;
+  height: number;
+  marks: Mark[];
+}
+
+export type TextureName =
+  'dots' | 'grain' | 'polka' | 'kraft' | 'velvet' | 'halftone' | 'grid' | 'perforation';
+
+export interface Texture {
+  name: TextureName;
+  opacity: number;
+}
+
+/** A pool of light. Its centre and radius are fractions of the surface. */
+export interface Glow {
+  x: number;
+  y: number;
+  radius: number;
+  color: string;
+  opacity: number;
+}
+
+/** A drawing pinned to a corner of the ground. Text may lie over it, so it is faint or hugs the edge. */
+export interface Ornament extends Illustration {
+  corner: 'topStart' | 'topEnd' | 'bottomStart' | 'bottomEnd';
+}
+
+export interface Ground {
+  texture?: Texture;
+  glows?: Glow[];
+  ornaments?: Ornament[];
+}
+
+export interface CardMaterial {
+  /** Top start, top end, bottom end, bottom start. */
+  corners: [number, number, number, number];
+  edge: { width: number; color: string };
+  /** The most that a card leans, in degrees. */
+  tilt: number;
+  texture?: Texture;
+  /** Stitching, rules and marks laid on the card, each an absolutely placed box. */
+  trims?(tint: string): ViewStyle[];
+}
+
 export interface Theme {
   scheme: 'light' | 'dark';
   colors: ThemeColors;
@@ -57,6 +119,18 @@ export interface Theme {
   /** `boxShadow` values. */
   shadows: { card: string; floating: string };
   iconWeight: number;
+  ground: Ground;
+  card: CardMaterial;
+  /** The line under a title, within `STROKE_HEIGHT`. */
+  titleStroke(width: number): Mark[];
+  /** `emblem` is where the area's icon goes. */
+  emptyDrawing: Illustration & {
+    emblem: { x: number; y: number; size: number; turn: number; color: string };
+  };
+  lockDrawing: Illustration;
+  typeface: TypefaceId;
   /** Zero under reduced motion. */
   motion: { shortMs: number; longMs: number; easing: [number, number, number, number] };
 }
+
+export const STROKE_HEIGHT = 14;

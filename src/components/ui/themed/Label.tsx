@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Platform, Text, type TextProps } from 'react-native';
+import { useTheme } from '@/theme';
+import { TEXT_VARIANTS, type TextVariant } from '@/theme/typefaces/lettering';
+import { useTextStyle } from '@/theme/typefaces/useTextStyle';
+import { toneColor, type Tone } from './tone';
+
+interface LabelProps extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  /** Written by the user: it takes its own direction, and a face that has its letters. */
+  userText?: boolean;
+}
+
+/** The one text component. */
+export function Label({
+  variant = 'body',
+  tone = 'text',
+  userText,
+  className = '',
+  style,
+  ...text
+}: LabelProps): ReactNode {
+  const { colors } = useTheme();
+  const font = useTextStyle(
+    variant,
+    userText && typeof text.children === 'string' ? text.children : undefined,
+  );
+  // Phones mirror `left` with the layout, whereas their default alignment follows the system's language.
+  const alignment = Platform.OS !== 'web' ? 'text-left' : userText ? 'user-text' : '';
+  return (
+    <Text
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxGrowth}
+      {...text}
+      className={`${alignment} ${className}`}
+      style={[font, { color: toneColor(colors, tone) }, style]}
+    />
+  );
+}
