@@ -1,18 +1,20 @@
 import { z } from 'zod';
+import { attachmentsOf, storedFileSchema } from '../files/stored';
 import { defineKind } from '../kinds/definition';
 
-export const imageKind = defineKind({
-  area: 'images',
-  schema: z.object({}),
-  text: () => '',
-  preview: () => ({}),
-  attachmentIds: () => [],
-});
+function albumKind(area: 'images' | 'videos') {
+  return defineKind({
+    area,
+    schema: storedFileSchema.extend({ albumIds: z.array(z.string()) }),
+    text: () => '',
+    preview: ({ picture, video }) => ({
+      thumbnailId: picture?.thumbnailId ?? null,
+      durationMs: video?.durationMs ?? 0,
+    }),
+    attachmentIds: attachmentsOf,
+    albumIds: ({ albumIds }) => albumIds,
+  });
+}
 
-export const videoKind = defineKind({
-  area: 'videos',
-  schema: z.object({}),
-  text: () => '',
-  preview: () => ({}),
-  attachmentIds: () => [],
-});
+export const imageKind = albumKind('images');
+export const videoKind = albumKind('videos');

@@ -1,10 +1,18 @@
-import { z } from 'zod';
 import { defineKind } from '../kinds/definition';
+import { receiptSchema } from '../seal/receipt';
+import { attachmentsOf, storedFileSchema } from './stored';
 
 export const fileKind = defineKind({
   area: 'files',
-  schema: z.object({}),
+  // The receipt lives in the sealed copy, so that the two are locked, synced and trashed together.
+  schema: storedFileSchema.extend({ receipt: receiptSchema.nullable() }),
   text: () => '',
-  preview: () => ({}),
-  attachmentIds: () => [],
+  preview: ({ extension, mime, size, picture, receipt }) => ({
+    extension,
+    mime,
+    size,
+    thumbnailId: picture?.thumbnailId ?? null,
+    sealed: receipt !== null,
+  }),
+  attachmentIds: attachmentsOf,
 });

@@ -1,0 +1,71 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, FileMode } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import type { PickedFile, Refusal, VisualKind } from './types';
+
+export type { PickedFile, Refusal, VisualKind };
+
+export const hasCamera: boolean = true;
+
+/** Both pickers hand over a copy in the app's cache. */
+function fromCopy(uri: string, name?: string | null): PickedFile {
+  const file = new File(uri);
+  return {
+    name: name || file.name,
+    size: file.size,
+    uri,
+    async read(offset, length) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
+    },
+    discard() {
+      if (file.exists) file.delete();
+    },
+  };
+}
+
+/** Any other quality, representation or preset makes the picker hand over a re-encoded file. */
+function untouched(kind: VisualKind): ImagePicker.ImagePickerOptions {
+  return {
+    mediaTypes: kind === 'image' ? 'images' : 'videos',
+    quality: 1,
+    preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
+    videoExportPreset: ImagePicker.VideoExportPreset.Passthrough,
+    shouldDownloadFromNetwork: true,
+  };
+}
+
+function filesOf({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
+  return (assets ?? []).map((asset) => fromCopy(asset.uri, asset.fileName));
+}
+
+/** Empty when the user picks nothing. */
+export async function pickFiles(options: { mime?: string; multiple?: boolean } = {}): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type: options.mime, multiple: options.multiple });
+  return (assets ?? []).map((asset) => fromCopy(asset.uri, asset.name));
+}
+
+export async function pickFromPhotos(kind: VisualKind, multiple: boolean): Promise<PickedFile[] | Refusal> {
+  if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return 'photos';
+  return filesOf(
+    await ImagePicker.launchImageLibraryAsync({ ...untouched(kind), allowsMultipleSelection: multiple }),
+  );
+}
+
+export async function pickFromCamera(kind: VisualKind): Promise<PickedFile[] | Refusal> {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'camera';
+  return filesOf(await ImagePicker.launchCameraAsync(untouched(kind)));
+}
+
+/** Reports files that are dragged onto a desktop window, until stopped. Phones have no such gesture. */
+export function watchDrops(_handlers: {
+  onHover(hovering: boolean): void;
+  onDrop(files: PickedFile[]): void;
+}): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,16 @@
+/** The package's own types leave out this wrapper. */
+declare module 'libheif-js/wasm-bundle' {
+  interface HeifImage {
+    get_width(): number;
+    get_height(): number;
+    is_primary(): boolean;
+    display(target: ImageData, done: (filled: ImageData | null) => void): void;
+    free(): void;
+  }
+
+  const libheif: {
+    HeifDecoder: new () => { decoder: unknown; decode(bytes: Uint8Array): HeifImage[] };
+    heif_context_free(context: unknown): void;
+  };
+  export default libheif;
+}
