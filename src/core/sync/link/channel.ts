@@ -1,0 +1,114 @@
+import { decode, encode } from '@msgpack/msgpack';
+import { AppError } from '../../errors';
+import { messageSchema, stopCause, stopMessage, type Message, type MessageOf } from '../messages';
+import { TAG_BYTES, type CipherPair } from './cipher';
+import { ByteReader, join, viewOf } from './reader';
+import { MAX_FRAME_BYTES, type Wire } from './wire';
+
+export const MAX_MESSAGE_BYTES = 128 << 20;
+const MAX_PLAIN_BYTES = MAX_FRAME_BYTES - TAG_BYTES;
+const HEADER_BYTES = 4;
+/** Set in the header of raw bytes; the other 31 bits are the length. */
+const CHUNK_FLAG = 0x8000_0000;
+const FAREWELL_MS = 2_000;
+
+/** Messages and blob chunks, as one encrypted stream. An empty frame only says that the sender is alive. */
+export class Channel {
+  private readonly input = new ByteReader(async () =>
+    this.ciphers.receiving.decrypt(await this.wire.read(MAX_FRAME_BYTES)),
+  );
+  private queued: Uint8Array[] = [];
+
+  constructor(
+    private readonly wire: Wire,
+    private readonly ciphers: CipherPair,
+  ) {
+    // A failed write closes the wire, and so reaches whoever is waiting on it.
+    wire.onTick = () => void wire.write([ciphers.sending.encrypt(new Uint8Array(0))]).catch(() => {});
+  }
+
+  get remoteHost(): string {
+    return this.wire.remoteHost;
+  }
+
+  /** Holds a message back until the next send, so that small ones share frames. Returns its size. */
+  queue(message: Message): number {
+    const body = encode(message, { ignoreUndefined: true });
+    this.queued.push(header(body.length), body);
+    return body.length;
+  }
+
+  send(message: Message): Promise<void> {
+    this.queue(message);
+    return this.flush();
+  }
+
+  sendChunk(chunk: Uint8Array): Promise<void> {
+    this.queued.push(header(CHUNK_FLAG + chunk.length));
+    return this.flush(chunk);
+  }
+
+  /** Fails with the other side's cause when it has stopped, and on any message but the expected ones. */
+  async receive<Type extends Message['type']>(...expected: Type[]): Promise<MessageOf<Type>> {
+    const message = await this.next();
+    if (message instanceof Uint8Array || !expected.includes(message.type as Type)) {
+      throw new AppError('sync.badMessage');
+    }
+    return message as MessageOf<Type>;
+  }
+
+  async receiveChunk(limit: number): Promise<Uint8Array> {
+    const chunk = await this.next();
+    if (chunk instanceof Uint8Array && chunk.length > 0 && chunk.length <= limit) return chunk;
+    throw new AppError('sync.badMessage');
+  }
+
+  /** Tells the other side why, as far as the link still allows, and hangs up. */
+  async stop(cause: AppError): Promise<void> {
+    this.queued = [];
+    const farewell = this.send(stopMessage(cause)).catch(() => {});
+    await Promise.all([farewell, this.wire.hangUp(cause, FAREWELL_MS)]);
+  }
+
+  close(): void {
+    this.wire.close();
+  }
+
+  private flush(chunk: Uint8Array = new Uint8Array(0)): Promise<void> {
+    const frames: Uint8Array[] = [];
+    for (const plain of [join(this.queued.splice(0)), chunk]) {
+      for (let offset = 0; offset < plain.length; offset += MAX_PLAIN_BYTES) {
+        frames.push(this.ciphers.sending.encrypt(plain.subarray(offset, offset + MAX_PLAIN_BYTES)));
+      }
+    }
+    return this.wire.write(frames);
+  }
+
+  private async next(): Promise<Message | Uint8Array> {
+    const head = viewOf(await this.input.read(HEADER_BYTES)).getUint32(0);
+    const length = head % CHUNK_FLAG;
+    if (length > MAX_MESSAGE_BYTES) throw new AppError('sync.badMessage');
+    const body = await this.input.read(length);
+    if (head >= CHUNK_FLAG) return body;
+    const message = parse(body);
+    if (message.type !== 'stop') return message;
+    const cause = stopCause(message);
+    this.wire.close(cause);
+    throw cause;
+  }
+}
+
+function header(value: number): Uint8Array {
+  const bytes = new Uint8Array(HEADER_BYTES);
+  viewOf(bytes).setUint32(0, value);
+  return bytes;
+}
+
+function parse(body: Uint8Array): Message {
+  try {
+    // The decoder allocates an array at its announced length, which must not exceed what could follow.
+    return messageSchema.parse(decode(body, { maxArrayLength: Math.min(body.length, 1 << 16) }));
+  } catch {
+    throw new AppError('sync.badMessage');
+  }
+}
