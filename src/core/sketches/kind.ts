@@ -1,10 +1,11 @@
-import { z } from 'zod';
+import { miniatureOf } from '../drawing/miniature';
+import { drawingSchema } from '../drawing/schema';
 import { defineKind } from '../kinds/definition';
 
 export const sketchKind = defineKind({
   area: 'sketches',
-  schema: z.object({}),
+  schema: drawingSchema,
   text: () => '',
-  preview: () => ({}),
+  preview: (drawing) => miniatureOf(drawing, 2000),
   attachmentIds: () => [],
 });

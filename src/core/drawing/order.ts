@@ -1,0 +1,11 @@
+/** The list with one entry at another place, or the same list when it is there already or cannot go there. */
+export function moveTo<Entry extends { id: string }>(entries: Entry[], id: string, index: number): Entry[] {
+  const from = entries.findIndex((entry) => entry.id === id);
+  if (from < 0 || from === index || index < 0 || index >= entries.length) return entries;
+  const moved = entries.filter((entry) => entry.id !== id);
+  moved.splice(index, 0, entries[from]!);
+  return moved;
+}
+
+export const hasUniqueIds = (entries: { id: string }[]): boolean =>
+  new Set(entries.map(({ id }) => id)).size === entries.length;
