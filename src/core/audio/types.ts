@@ -15,7 +15,6 @@ export interface TakeRequest {
   sampleRate: number;
   /** A folder of Recordings, or for a memo the item that it is bound for. */
   destination: Destination;
-  memo: boolean;
 }
 
 /** Why a take accepts no more. */

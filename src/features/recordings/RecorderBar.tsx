@@ -1,3 +1,1 @@
-export function RecorderBar(): React.ReactNode {
-  return null;
-}
+export { PermissionHost as RecorderBar } from '../permissions/PermissionHost';

@@ -1,0 +1,9 @@
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { Playback, type PlaybackState } from './playback';
+
+/** `openUrl` must be memoised: a new one is new audio, and starts from the top. */
+export function usePlayback(openUrl: () => Promise<string>): PlaybackState & { playback: Playback } {
+  const playback = useMemo(() => new Playback(openUrl), [openUrl]);
+  useEffect(() => () => playback.unload(), [playback]);
+  return { ...useSyncExternalStore(playback.store.subscribe, playback.store.getState), playback };
+}
