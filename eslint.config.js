@@ -10,7 +10,14 @@ const BOUNDARIES = {
   'src/platform/shared': ['src/core'],
   'src/platform/node': ['src/core', 'src/platform/shared'],
   'src/platform/phone': ['src/core', 'src/platform/shared'],
-  desktop: ['src/core', 'src/platform/shared', 'src/platform/node', 'src/theme', 'package.json'],
+  desktop: [
+    'src/core',
+    'src/platform/shared',
+    'src/platform/node',
+    'src/theme',
+    'src/i18n/en',
+    'package.json',
+  ],
   'src/theme': ['src/core/kinds/areas.ts'],
   'src/device': ['src/core', 'src/platform/shared', 'src/platform/phone', 'src/theme', 'src/i18n'],
   'src/i18n': ['src/core', 'src/device', 'src/stores'],
@@ -64,7 +71,19 @@ const MISSING_IN_HERMES = [
 ].map((entry) => ({ ...entry, message: 'Hermes, the JavaScript engine of the phone apps, lacks it.' }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', 'gallery', 'test-results', '.expo', 'ios', 'android'] },
+  {
+    ignores: [
+      'public/pdfjs',
+      'src/features/notes/page/built.js',
+      'dist',
+      'build',
+      'gallery',
+      'test-results',
+      '.expo',
+      'ios',
+      'android',
+    ],
+  },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },
@@ -80,6 +99,10 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['tests/{routes,platform,support}/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['public/*-worklet.js'],
+    languageOptions: { globals: { AudioWorkletProcessor: false, registerProcessor: false } },
+  },
   // Playwright's fixtures call a parameter named `use`.
   { files: ['tests/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones }] } },

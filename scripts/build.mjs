@@ -1,0 +1,3 @@
+import { buildDesktop } from './lib/build.mjs';
+
+await buildDesktop();
