@@ -1,3 +1,4 @@
+import { totalLength, unedited } from './edits';
 import { normalGain, overlapping, peakRuns, planMix, rampGain } from './mix';
 import type { Recording } from './recording';
 import { FULL_SCALE } from './wav';
@@ -24,4 +25,14 @@ export function outlineOf(recording: Recording, columns: number): number[] {
   });
   const gain = recording.edits.normalise ? normalGain(Math.max(...faded)) : 1;
   return faded.map((peak) => Math.min(1, Math.round((peak * gain * 1000) / FULL_SCALE) / 1000));
+}
+
+/** The whole timeline: as it is heard inside the trim, and untouched on either side. */
+export function timelineOutline(recording: Recording, columns: number): number[] {
+  const { kept, trim } = recording.edits;
+  const timelineMs = totalLength(kept);
+  const first = Math.floor((trim.startMs / timelineMs) * columns);
+  const end = Math.ceil((trim.endMs / timelineMs) * columns);
+  const untouched = outlineOf({ ...recording, edits: { ...unedited(timelineMs), kept } }, columns);
+  return [...untouched.slice(0, first), ...outlineOf(recording, end - first), ...untouched.slice(end)];
 }

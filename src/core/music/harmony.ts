@@ -1,5 +1,5 @@
 import { ChordType, Interval, Key as Keys, Note } from 'tonal';
-import { PITCHES, type Chord, type Key, type Pitch, type Sequence } from './sequence';
+import { MAX_CHORDS, PITCHES, type Chord, type Key, type Pitch, type Sequence } from './sequence';
 
 const C2 = 36;
 const G3 = 55;
@@ -49,11 +49,13 @@ export function changeKey(sequence: Sequence, key: Key): Sequence {
   return { ...sequence, key, chords };
 }
 
-/** A chord in the key, to add at the end. */
-export function nextChord({ key, chords }: Sequence): Chord {
+/** Adds a chord that belongs to the key, while there is room. */
+export function addChord(sequence: Sequence): Sequence {
+  const { key, chords } = sequence;
+  if (chords.length === MAX_CHORDS) return sequence;
   const starters = STARTER_CHORDS[key.mode];
   const [semitones, quality] = starters[chords.length % starters.length]!;
-  return { root: transpose(key.tonic, semitones), quality, beats: 4 };
+  return { ...sequence, chords: [...chords, { root: transpose(key.tonic, semitones), quality, beats: 4 }] };
 }
 
 /** In Hz: the root in the bass, then every tone folded into one octave, so that changes move by small steps. */

@@ -1,0 +1,42 @@
+import { Check, Play, Repeat, Square } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Chip, NumberField } from '@/components/ui';
+import { MAX_BPM, MIN_BPM } from '@/core/music/sequence';
+import type { Transport } from './useTransport';
+
+interface TransportBarProps {
+  transport: Transport;
+  bpm: number;
+  onBpm(bpm: number): void;
+}
+
+export function TransportBar({ transport, bpm, onBpm }: TransportBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { playing, loop, setPlaying, setLoop } = transport;
+  return (
+    <View className="flex-row flex-wrap items-end gap-2">
+      <Button
+        className="min-w-28"
+        icon={playing ? Square : Play}
+        label={t(playing ? 'common.stop' : 'common.play')}
+        onPress={() => setPlaying(!playing)}
+      />
+      <Chip
+        icon={loop ? Check : Repeat}
+        label={t('music.loop')}
+        selected={loop}
+        onPress={() => setLoop(!loop)}
+      />
+      <NumberField
+        className="ms-auto w-28"
+        label={t('music.tempo')}
+        value={bpm}
+        min={MIN_BPM}
+        max={MAX_BPM}
+        onChange={onBpm}
+      />
+    </View>
+  );
+}
