@@ -69,8 +69,7 @@ export interface Illustration {
   marks: Mark[];
 }
 
-export type TextureName =
-  'dots' | 'grain' | 'polka' | 'kraft' | 'velvet' | 'halftone' | 'grid' | 'perforation';
+export type TextureName = 'dots' | 'grain' | 'polka' | 'kraft' | 'velvet' | 'halftone' | 'grid';
 
 export interface Texture {
   name: TextureName;

@@ -1,8 +1,27 @@
 import type { Theme } from '../types';
+import { blueprint } from './blueprint';
+import { calm } from './calm';
+import { creativity } from './creativity';
 import { dark } from './dark';
+import { earth } from './earth';
 import { light } from './light';
+import { newsprint } from './newsprint';
+import { passion } from './passion';
+import { pastel } from './pastel';
+import { studio } from './studio';
 
-export const THEMES = { light, dark } satisfies Record<string, Theme>;
+export const THEMES = {
+  light,
+  dark,
+  pastel,
+  earth,
+  calm,
+  passion,
+  creativity,
+  blueprint,
+  studio,
+  newsprint,
+} satisfies Record<string, Theme>;
 
 export type ThemeId = keyof typeof THEMES;
 export const THEME_IDS = Object.keys(THEMES) as ThemeId[];

@@ -6,6 +6,7 @@ import { useLook } from '@/theme/look';
 import type { Glow, Ornament } from '@/theme/types';
 import { MIRRORED } from './mirrored';
 import { Picture } from './Picture';
+import { TextureLayer } from './TextureLayer';
 
 const CORNERS: Record<Ornament['corner'], ViewStyle> = {
   topStart: { top: 0, start: 0 },
@@ -47,6 +48,7 @@ const GroundLayers = memo(function GroundLayers({ scale }: { scale: number }): R
       {ground.glows?.map((glow, index) => (
         <Light key={index} glow={isRtl ? { ...glow, x: 1 - glow.x } : glow} />
       ))}
+      {ground.texture && <TextureLayer texture={ground.texture} />}
       {ground.ornaments?.map((ornament, index) => (
         <View key={index} className="absolute" style={[CORNERS[ornament.corner], isRtl && MIRRORED]}>
           <Picture illustration={ornament} scale={scale} />

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import type { Area } from '@/core/kinds/areas';
 import { useTheme } from '@/theme';
 import type { CardMaterial } from '@/theme/types';
+import { TextureLayer } from './TextureLayer';
 
 interface SheetletProps extends ViewProps {
   /** Decides which way the card leans; one without a seed lies straight. */
@@ -43,6 +44,7 @@ export function Sheetlet({ seed, area, selected, style, children, ...view }: She
   };
   return (
     <View {...view} style={[material, style]}>
+      {card.texture && <TextureLayer texture={card.texture} cardCorners={innerCorners} />}
       {card.trims?.(tint).map((trim, index) => (
         <View key={index} style={[styles.trim, trim]} />
       ))}
