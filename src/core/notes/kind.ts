@@ -1,31 +1,27 @@
 import { z } from 'zod';
 import { defineKind } from '../kinds/definition';
+import { nodeSchema, nodesOf, plainText, type NoteNode } from './document';
+import { attachmentRefSchema, embedsOf } from './embeds';
 
-export interface NoteNode {
-  type: string;
-  text?: string;
-  content?: NoteNode[];
-}
+const EXCERPT_LENGTH = 200;
 
-const nodeSchema: z.ZodType<NoteNode> = z.looseObject({
-  type: z.string(),
-  text: z.string().optional(),
-  content: z.lazy(() => z.array(nodeSchema)).optional(),
-});
-
-function textOf(node: NoteNode): string {
-  return node.text ?? `${(node.content ?? []).map(textOf).join('')}\n`;
+function previewOf(doc: NoteNode) {
+  const tasks = nodesOf(doc).filter(({ type }) => type === 'taskItem');
+  return {
+    // The cut may fall inside an emoji.
+    excerpt: plainText(doc)
+      .slice(0, EXCERPT_LENGTH)
+      .replace(/[\ud800-\udbff]$/, ''),
+    tasks: tasks.length,
+    ticked: tasks.filter(({ attrs }) => attrs?.checked === true).length,
+    embeds: [...new Set(embedsOf(doc).map(({ type }) => type))],
+  };
 }
 
 export const noteKind = defineKind({
   area: 'notes',
-  schema: z.object({
-    doc: nodeSchema,
-    attachments: z.array(
-      z.object({ id: z.string(), kind: z.enum(['audio', 'image', 'handwriting', 'video']) }),
-    ),
-  }),
-  text: ({ doc }) => textOf(doc).trim(),
-  preview: ({ doc }) => ({ excerpt: textOf(doc).trim().slice(0, 200) }),
+  schema: z.looseObject({ doc: nodeSchema, attachments: z.array(attachmentRefSchema) }),
+  text: ({ doc }) => plainText(doc),
+  preview: ({ doc }) => previewOf(doc),
   attachmentIds: ({ attachments }) => attachments.map(({ id }) => id),
 });

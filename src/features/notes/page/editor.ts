@@ -1,0 +1,96 @@
+import { Editor, getSchema, type Extensions } from '@tiptap/core';
+import { TaskItem, TaskList } from '@tiptap/extension-list';
+import { Placeholder } from '@tiptap/extensions';
+import StarterKit from '@tiptap/starter-kit';
+import type { NoteNode } from '@/core/notes/document';
+import { toolbarState } from './commands';
+import { changeBetween, fitsSchema } from './content';
+import { Dictation } from './dictation';
+import { EMBED_NODES, holdsForeignMedia } from './embeds';
+import { tellHost } from './host';
+import { look } from './look';
+
+const OWN_DIRECTION = { HTMLAttributes: { dir: 'auto' } };
+const CARET_MARGIN = 48;
+
+const EXTENSIONS: Extensions = [
+  // Only what the toolbar can also take off again.
+  StarterKit.configure({
+    paragraph: OWN_DIRECTION,
+    heading: OWN_DIRECTION,
+    blockquote: false,
+    code: false,
+    codeBlock: false,
+    horizontalRule: false,
+    link: false,
+    strike: false,
+    underline: false,
+    // It would edit a note that was only looked at.
+    trailingNode: false,
+  }),
+  TaskList,
+  TaskItem.configure({
+    nested: true,
+    a11y: { checkboxLabel: (item) => item.firstChild?.textContent || look().labels.checklist },
+  }),
+  Placeholder,
+  Dictation,
+  ...EMBED_NODES,
+];
+
+export function labelEditor({ view }: Editor): void {
+  view.dom.setAttribute('aria-label', look().labels.note);
+  view.dom.setAttribute('aria-multiline', 'true');
+}
+
+function reportEdits(editor: Editor): void {
+  let reportedBlocks = editor.state.doc.children;
+  editor.on('update', () => {
+    const blocks = editor.state.doc.children;
+    tellHost({ type: 'change', change: changeBetween(reportedBlocks, blocks) });
+    reportedBlocks = blocks;
+  });
+
+  let reportedToolbar = '';
+  const reportToolbar = (): void => {
+    const state = toolbarState(editor);
+    if (JSON.stringify(state) === reportedToolbar) return;
+    reportedToolbar = JSON.stringify(state);
+    tellHost({ type: 'toolbar', state });
+  };
+  editor.on('transaction', reportToolbar);
+  reportToolbar();
+}
+
+/** Null when the note holds something that this version would drop. */
+export function createEditor(element: HTMLElement, stored: NoteNode): Editor | null {
+  const doc = stored.content?.length ? stored : { ...stored, content: [{ type: 'paragraph' }] };
+  if (!fitsSchema(getSchema(EXTENSIONS), doc)) return null;
+  const editor = new Editor({
+    element,
+    content: doc,
+    extensions: EXTENSIONS,
+    editorProps: {
+      scrollMargin: CARET_MARGIN,
+      scrollThreshold: CARET_MARGIN,
+      handlePaste(_view, { clipboardData }, pasted) {
+        const isFileAlone = pasted.size === 0 && !!clipboardData?.files.length;
+        if (isFileAlone || holdsForeignMedia(clipboardData?.getData('text/html') ?? '')) {
+          tellHost({ type: 'mediaNotPasted' });
+        }
+        return isFileAlone;
+      },
+    },
+  });
+  labelEditor(editor);
+  reportEdits(editor);
+  return editor;
+}
+
+/** Puts the caret at the end, on a new line if the note ends in an embed. */
+export function writeOn(editor: Editor): void {
+  const { doc } = editor.state;
+  if (doc.lastChild?.isAtom) editor.commands.insertContentAt(doc.content.size, { type: 'paragraph' });
+  editor.commands.focus('end');
+  editor.view.focus();
+}
