@@ -9,3 +9,13 @@ export function moveTo<Entry extends { id: string }>(entries: Entry[], id: strin
 
 export const hasUniqueIds = (entries: { id: string }[]): boolean =>
   new Set(entries.map(({ id }) => id)).size === entries.length;
+
+/** The same payload when its list comes back as it was, so that nothing is saved and no undo step is spent. */
+export function withList<Payload, Key extends keyof Payload>(
+  payload: Payload,
+  key: Key,
+  change: (list: Payload[Key]) => Payload[Key],
+): Payload {
+  const list = change(payload[key]);
+  return list === payload[key] ? payload : { ...payload, [key]: list };
+}

@@ -6,7 +6,7 @@ import { drawingSchema } from './schema';
 export const imageSchema = z.object({
   type: z.literal('image'),
   attachmentId: z.string(),
-  thumbnailId: z.string().nullable(),
+  thumbnailId: z.string(),
 });
 export const videoSchema = imageSchema.extend({ type: z.literal('video') });
 export const inkSchema = z.object({ type: z.literal('drawing'), drawing: drawingSchema });
@@ -14,7 +14,7 @@ export const inkSchema = z.object({ type: z.literal('drawing'), drawing: drawing
 export type Picture = z.infer<typeof imageSchema | typeof videoSchema | typeof inkSchema>;
 
 /** A picture on a card. */
-export type Glimpse = { thumbnailId: string | null } | { miniature: Miniature };
+export type Glimpse = { thumbnailId: string } | { miniature: Miniature };
 
 export function glimpseOf(picture: Picture, bytes: number): Glimpse {
   return picture.type === 'drawing'
@@ -23,6 +23,5 @@ export function glimpseOf(picture: Picture, bytes: number): Glimpse {
 }
 
 export function attachmentsOf(picture: Picture): string[] {
-  if (picture.type === 'drawing') return [];
-  return picture.thumbnailId ? [picture.attachmentId, picture.thumbnailId] : [picture.attachmentId];
+  return picture.type === 'drawing' ? [] : [picture.attachmentId, picture.thumbnailId];
 }

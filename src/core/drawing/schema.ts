@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const TOOLS = ['pencil', 'pen', 'eraser', 'line', 'rectangle', 'ellipse', 'fill'] as const;
+export const TOOLS = ['pencil', 'pen', 'eraser', 'line', 'rectangle', 'ellipse', 'fill'] as const;
 export type Tool = (typeof TOOLS)[number];
 
 /** Roles that each theme colours in its own way, so that ink shows on every paper. */

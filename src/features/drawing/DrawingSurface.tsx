@@ -8,6 +8,7 @@ import type { Point } from '@/core/drawing/points';
 import { PointerArea } from '@/device/pointers';
 import { useTheme } from '@/theme';
 import { StrokeLayer } from './StrokeLayer';
+import { useSize } from './useSize';
 
 /** New strokes go on a layer of their own, which joins the one below this many at a time. */
 const FRESH_STROKES = 100;
@@ -21,7 +22,7 @@ interface DrawingSurfaceProps extends Brush {
 export function DrawingSurface({ drawing, onChange, ...brush }: DrawingSurfaceProps) {
   const { t } = useTranslation();
   const { canvas } = useTheme().content;
-  const [shownWidth, setShownWidth] = useState(0);
+  const [shown, onLayout] = useSize();
   const [wet, setWet] = useState<Stroke | null>(null);
   const hand = useRef(IDLE_HAND);
 
@@ -33,8 +34,8 @@ export function DrawingSurface({ drawing, onChange, ...brush }: DrawingSurfacePr
   }
 
   function follow(sample: PointerSample) {
-    if (shownWidth === 0) return;
-    const scale = drawing.width / shownWidth;
+    if (!shown) return;
+    const scale = drawing.width / shown.width;
     const step = followPointer(hand.current, { ...sample, x: sample.x * scale, y: sample.y * scale });
     const { trail } = step.hand;
     if (trail !== hand.current.trail) setWet(trail && strokeFrom(trail.points, brush, drawing));
@@ -49,7 +50,7 @@ export function DrawingSurface({ drawing, onChange, ...brush }: DrawingSurfacePr
   return (
     <View
       style={{ width: '100%', aspectRatio: width / height, backgroundColor: canvas.paper }}
-      onLayout={(event) => setShownWidth(event.nativeEvent.layout.width)}
+      onLayout={onLayout}
     >
       <PointerArea label={t('drawing.canvas')} cursor="crosshair" onPointer={follow}>
         {layers.map((layer, at) => (
