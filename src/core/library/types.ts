@@ -3,6 +3,7 @@ import type { Area } from '../kinds/areas';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_FOLDER_NAME_LENGTH = 80;
+export const MAX_PAYLOAD_LENGTH = 16 * 1024 * 1024;
 export const TRASH_DAYS = 30;
 
 interface EntryBase {
@@ -63,6 +64,10 @@ export interface NewItem<K extends Kind = Kind> extends Draft<K> {
   id?: string;
   kind: K;
   folderId: string | null;
+  /** Locked from its first byte. */
+  locked?: boolean;
+  /** Locked from its first byte when that item is protected and the folder is not. */
+  lockedLike?: string;
 }
 
 export interface SaveResult {
@@ -127,6 +132,8 @@ export interface ItemsApi {
   /** Fails with `core.damagedItem`, leaving it untouched, when the stored payload is not valid. */
   get<K extends Kind>(id: string, kind: K): Promise<Item<K>>;
   save<K extends Kind>(id: string, baseVersion: string, draft: Draft<K>): Promise<SaveResult>;
+  /** The editor has left: what was kept for its undo, and staged for it, may go. */
+  close(id: string): Promise<void>;
   /** Every live item of one kind that this window may read, newest first. For small sets. */
   ofKind<K extends Kind>(kind: K): Promise<Item<K>[]>;
 }

@@ -15,7 +15,11 @@ export interface MediaApi {
   begin(upload: Destination & { extension: string; size?: number }): Promise<string>;
   append(attachmentId: string, bytes: Uint8Array): Promise<void>;
   finish(attachmentId: string): Promise<AttachmentInfo>;
+  /** Drops a staged attachment, finished or not. */
   abort(attachmentId: string): Promise<void>;
+  /** Between these two, an import of many files goes on under the app lock. */
+  beginBatch(): Promise<void>;
+  endBatch(): Promise<void>;
   /** Stages another item's attachment under a new id, so that deleting the source never breaks it. */
   copy(sourceItemId: string, attachmentId: string): Promise<AttachmentInfo>;
   /** `itemId` may name an item that is not saved yet, when the attachment is staged. */

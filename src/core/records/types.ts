@@ -61,3 +61,6 @@ export interface StoredRecord {
   /** Null in a tombstone. */
   content: Content | null;
 }
+
+/** A record without its content. */
+export type RecordMeta = Omit<StoredRecord, 'content'>;

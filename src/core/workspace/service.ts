@@ -1,6 +1,10 @@
 import type { AttachmentInfo, ItemsApi } from '../library/types';
+import type { Settler } from '../lock/settler';
+import type { Vaults } from '../lock/vaults';
+import type { BlobStore } from '../media/blobs';
 import type { BlobReader, Destination } from '../media/types';
 import type { Media, Ports } from '../ports';
+import type { RecordStore } from '../records/store';
 import type { WorkspaceEvent } from './events';
 
 export interface Job {
@@ -24,6 +28,15 @@ export interface Upload extends Destination {
   recoveryNote?: string;
 }
 
+export interface InterruptedUpload extends Destination {
+  note: string;
+  /** Staged in the session, ready to be named in a payload. */
+  attachmentId: string;
+  /** It was bound for somewhere protected. */
+  protected: boolean;
+  reader: BlobReader;
+}
+
 /** One window's rights. Everything here enforces locking, so a service never has to. */
 export interface Session {
   items: ItemsApi;
@@ -39,7 +52,14 @@ export interface Session {
 /** What the whole device shares. */
 export interface Device {
   ports: Ports;
-  deviceId: string;
+  readonly deviceId: string;
+  records: RecordStore;
+  blobs: BlobStore;
+  vaults: Vaults;
+  /** Await `settle()` before records leave the device, and after records arrive. */
+  settler: Settler;
+  /** True while no window is past the app lock. */
+  isAppLocked(): boolean;
   /** To every window. */
   emit(event: WorkspaceEvent): void;
 }
@@ -50,7 +70,7 @@ export interface Service<Api> {
   /** Methods that work under the app lock. All others are refused. */
   openWhileLocked?: (keyof Api)[];
   /** Turns an interrupted upload into an item: at launch or, if it is encrypted, once its key is at hand. */
-  recover?(session: Session, upload: Destination & { note: string; reader: BlobReader }): Promise<void>;
+  recover?(session: Session, upload: InterruptedUpload): Promise<void>;
   disconnect?(session: Session): Promise<void>;
   close?(): Promise<void>;
 }

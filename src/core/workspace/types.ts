@@ -3,6 +3,7 @@ import type { MusicApi } from '../music/types';
 import type { SealApi } from '../seal/types';
 import type { SyncApi } from '../sync/types';
 import type { ItemsApi, LibraryApi, TrashApi } from '../library/types';
+import type { LockApi } from '../lock/types';
 import type { MediaApi } from '../media/types';
 import type { SettingsApi } from '../settings/types';
 import type { Listener } from './events';
@@ -13,6 +14,7 @@ export interface Workspace {
   items: ItemsApi;
   trash: TrashApi;
   media: MediaApi;
+  lock: LockApi;
   settings: SettingsApi;
   audio: AudioApi;
   music: MusicApi;
