@@ -4,16 +4,8 @@ import type { Edits } from './edits';
 import { normalGain, overlapping, peakRuns, planMix, rampGain, type Mix } from './mix';
 import { peakOf } from './peaks';
 import type { Recording } from './recording';
-import { BYTES_PER_FRAME, bytesOf, samplesOf, WAV_HEADER_BYTES, wavHeader } from './wav';
-import { AppError } from '../errors';
-
-const CHUNK_FRAMES = 1 << 18;
-
-export async function readTake(take: BlobReader, start: number, frames: number): Promise<Int16Array> {
-  const bytes = await take.read(WAV_HEADER_BYTES + start * BYTES_PER_FRAME, frames * BYTES_PER_FRAME);
-  if (bytes.length < frames * BYTES_PER_FRAME) throw new AppError('core.damagedItem');
-  return samplesOf(bytes);
-}
+import { CHUNK_FRAMES, readFrames } from './stored';
+import { BYTES_PER_FRAME, bytesOf, WAV_HEADER_BYTES, wavHeader } from './wav';
 
 /** Frames `start` to `end` of the mix, cut and faded. They may be the reader's own bytes: never change them. */
 async function* mixChunks(
@@ -26,7 +18,7 @@ async function* mixChunks(
     const last = Math.min(end, piece.end);
     for (let from = Math.max(start, piece.start); from < last; from += CHUNK_FRAMES) {
       const to = Math.min(last, from + CHUNK_FRAMES);
-      const stored = await readTake(take, piece.takeStart + from - piece.start, to - from);
+      const stored = await readFrames(take, piece.takeStart + from - piece.start, to - from);
       const ramps = overlapping(mix.ramps, from, to);
       const samples = ramps.length > 0 ? stored.slice() : stored;
       for (const ramp of ramps) {

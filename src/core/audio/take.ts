@@ -1,9 +1,11 @@
 import { AppError } from '../errors';
-import type { Files } from '../ports';
+import type { BlobReader } from '../media/types';
+import type { Files, Scheduler } from '../ports';
 import type { AttachmentWriter } from '../workspace/service';
 import { MIN_RANGE_MS, unedited } from './edits';
 import { PeakTracker } from './peaks';
 import { MAX_TAKE_MS, type Recording } from './recording';
+import { CHUNK_FRAMES, framesIn, readFrames, readSampleRate } from './stored';
 import type { TakeLimit } from './types';
 import { bytesOf, framesToMs, msToFrames, samplesOf } from './wav';
 
@@ -15,15 +17,27 @@ export async function hasRoomToRecord(files: Files): Promise<boolean> {
 }
 
 /** Null when the take is too short to keep. */
-export function recordingOf(
-  attachmentId: string,
-  sampleRate: number,
-  tracker: PeakTracker,
-): Recording | null {
+function recordingOf(attachmentId: string, sampleRate: number, tracker: PeakTracker): Recording | null {
   const durationMs = framesToMs(tracker.frames, sampleRate);
   if (durationMs < MIN_RANGE_MS) return null;
   const { framesPerPeak, peaks } = tracker;
   return { attachmentId, sampleRate, durationMs, framesPerPeak, peaks, edits: unedited(durationMs) };
+}
+
+/** What a kill left of a take. Its peaks were lost with the process, so it is read through once. */
+export async function salvageTake(
+  attachmentId: string,
+  take: BlobReader,
+  scheduler: Scheduler,
+): Promise<Recording | null> {
+  const frames = framesIn(take);
+  if (frames === 0) return null;
+  const tracker = new PeakTracker();
+  while (tracker.frames < frames) {
+    tracker.add(await readFrames(take, tracker.frames, Math.min(CHUNK_FRAMES, frames - tracker.frames)));
+    await scheduler.breathe();
+  }
+  return recordingOf(attachmentId, await readSampleRate(take), tracker);
 }
 
 /** A take being recorded. It only ever writes, so it goes on when the app or its folder is locked. */

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 import { reportError } from '@/components/ui/feedback';
 import type { Player } from '@/device/audio.types';
 import { workspace } from '@/device/connection';
-import { openPlayer } from '@/device/player';
+import { openPlayer } from '@/device/audioPlayer';
 
 export interface PlaybackState {
   status: 'stopped' | 'loading' | 'playing';
