@@ -1,4 +1,5 @@
 import { chromium, type Browser } from '@playwright/test';
+import { findBrowser } from '../../desktop/browser';
 import { ICONS } from './icons';
 import { TEXTURES, type Artwork } from './textures';
 
@@ -11,7 +12,7 @@ async function render(browser: Browser, { size, body }: Artwork, scale: number, 
 
 /** Phones cannot draw SVG filters or tile SVG cheaply, so the textures ship as PNGs. */
 async function renderAll(): Promise<void> {
-  const browser = await chromium.launch();
+  const browser = await chromium.launch({ executablePath: findBrowser() });
   for (const [name, icon] of Object.entries(ICONS)) await render(browser, icon, 1, `assets/${name}.png`);
   for (const [name, texture] of Object.entries(TEXTURES)) {
     for (const scale of [1, 2, 3]) {
