@@ -8,6 +8,7 @@ import { findDevice } from './finder';
 import { receiveHello, sendHello, type Introduction } from './hello';
 import { answerPairing, dialPairing } from './link/handshakes';
 import type { Wire } from './link/wire';
+import type { Audience } from './presence';
 import { CODE_LENGTH, type PairedDevice, type PairingOffer } from './types';
 
 export const CODE_LIFETIME_MS = 120_000;
@@ -21,9 +22,10 @@ export class Pairing {
 
   constructor(private readonly context: SyncContext) {}
 
-  /** Whether the device has to listen: each side tells the other its port. */
-  get active(): boolean {
-    return this.offer?.state === 'open' || this.offer?.state === 'checking' || this.joining > 0;
+  /** Both sides listen, since each tells the other its port. */
+  get part(): Audience['pairing'] {
+    if (this.offer?.state === 'open') return 'offering';
+    return this.offer?.state === 'checking' || this.joining > 0 ? 'under way' : null;
   }
 
   offerCode(): Promise<void> {
@@ -45,6 +47,7 @@ export class Pairing {
   async join(code: string, typed?: Address): Promise<PairedDevice> {
     const { ports, identity, peers, presence } = this.context;
     peers.assertRoom();
+    if (this.offer?.state === 'open' && this.offer.code === code) throw new AppError('sync.ownCode');
     const { attempt } = this;
     this.joining++;
     try {
@@ -53,23 +56,20 @@ export class Pairing {
         ports,
         {
           typed,
-          matches: (service) => offersPairing(service) && service.port !== presence.port,
+          matches: (service) => offersPairing(service) && !presence.ownNames.has(service.name),
           isWrongDevice: (error) => error.code === 'sync.noCode',
           open: async (wire) => {
             const { channel, peerId } = await dialPairing({ crypto: ports.crypto, identity, wire }, code);
             await sendHello(channel, ports.deviceName, presence.port);
-            // The other side cannot say that the code was wrong: it shares no key with this one.
-            const introduction = await receiveHello(channel).catch((error: unknown) => {
-              throw hasCode(error, 'sync.dropped') ? new AppError('sync.wrongCode') : error;
-            });
-            const device = this.remember(peerId, introduction);
-            await channel.sayGoodbye();
+            const device = this.remember(peerId, await receiveHello(channel));
+            channel.close();
             return device;
           },
         },
         attempt,
       );
     } catch (error) {
+      // After a wrong code the other side can only hang up: it shares no key with this one.
       throw hasCode(error, 'sync.dropped') ? new AppError('sync.wrongCode') : error;
     } finally {
       this.joining--;
@@ -88,21 +88,25 @@ export class Pairing {
         void this.setOffer((mine = { state: 'checking' }));
         return code;
       });
-      await sendHello(channel, ports.deviceName, presence.port);
-      const introduction = await receiveHello(channel);
-      await channel.hearGoodbye(() => this.remember(peerId, introduction));
-      outcome = { state: 'paired', name: introduction.name };
+      const { name } = await channel.guard(async () => {
+        const device = this.remember(peerId, await receiveHello(channel));
+        await sendHello(channel, ports.deviceName, presence.port);
+        return device;
+      });
+      await channel.finish();
+      outcome = { state: 'paired', name };
     } catch (error) {
       outcome = { state: 'failed', failure: failureOf(toAppError(error)) };
     }
     release();
+    wire.close();
     if (this.offer === mine) await this.setOffer(outcome);
   }
 
   /** Timers stop on a sleeping device, so the clock is asked too. */
   private openCode(): string {
     const { offer, context } = this;
-    if (offer?.state !== 'open' || context.isAppLocked()) throw new AppError('sync.noCode');
+    if (offer?.state !== 'open' || context.device.isAppLocked()) throw new AppError('sync.noCode');
     if (context.ports.clock.now() < offer.expiresAt) return offer.code;
     void this.expire();
     throw new AppError('sync.noCode');
@@ -119,8 +123,7 @@ export class Pairing {
   }
 
   private remember(id: string, { name, host, port }: Introduction): PairedDevice {
-    const { peers, ports, ownId } = this.context;
-    if (id === ownId) throw new AppError('sync.ownCode');
+    const { peers, ports } = this.context;
     const lastSyncAt = peers.find(id)?.lastSyncAt ?? null;
     const device = { id, name, pairedAt: ports.clock.now(), lastSyncAt };
     peers.save({ ...device, host, port });

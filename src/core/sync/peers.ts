@@ -49,6 +49,10 @@ export class Peers {
     if (peer) this.save({ ...peer, ...changes });
   }
 
+  clear(): void {
+    this.database.run('DELETE FROM paired_devices');
+  }
+
   remove(id: string): void {
     this.database.run('DELETE FROM paired_devices WHERE public_key = ?', [id]);
   }

@@ -8,9 +8,4 @@ export const SYNC_TABLES = `
     host TEXT NOT NULL,
     port INTEGER NOT NULL
   ) STRICT;
-
-  CREATE TABLE sync_port (
-    only_row INTEGER PRIMARY KEY CHECK (only_row = 1),
-    port INTEGER NOT NULL
-  ) STRICT;
 `;

@@ -29,6 +29,14 @@ export interface SyncProgress {
   fraction: number;
 }
 
+export interface SkippedItem {
+  id: string;
+  /** Null when it is locked away. */
+  title: string | null;
+  /** Its media did not fit on the receiving device, or is damaged on the sending one. */
+  reason: 'space' | 'damaged';
+}
+
 export interface SyncResult {
   deviceId: string;
   deviceName: string;
@@ -36,8 +44,7 @@ export interface SyncResult {
   sent: number;
   /** The conflict copies that appeared on this device. */
   conflictIds: string[];
-  /** What did not fit, on either device. A title is null when it is locked away. */
-  skipped: { id: string; title: string | null }[];
+  skipped: SkippedItem[];
   /** Why it stopped early. What was written before that stays. */
   failure: Failure | null;
 }

@@ -1,6 +1,13 @@
 import { decode, encode } from '@msgpack/msgpack';
-import { AppError } from '../../errors';
-import { messageSchema, stopCause, stopMessage, type Message, type MessageOf } from '../messages';
+import { AppError, toAppError } from '../../errors';
+import {
+  MAX_LIST_LENGTH,
+  messageSchema,
+  stopCause,
+  stopMessage,
+  type Message,
+  type MessageOf,
+} from '../messages';
 import { TAG_BYTES, type CipherPair } from './cipher';
 import { ByteReader, join, viewOf } from './reader';
 import { MAX_FRAME_BYTES, type Wire } from './wire';
@@ -14,6 +21,8 @@ const FAREWELL_MS = 2_000;
 
 /** Messages and blob chunks, as one encrypted stream. An empty frame only says that the sender is alive. */
 export class Channel {
+  /** The size of all messages received so far. */
+  receivedBytes = 0;
   private readonly input = new ByteReader(async () =>
     this.ciphers.receiving.decrypt(await this.wire.read(MAX_FRAME_BYTES)),
   );
@@ -63,11 +72,26 @@ export class Channel {
     throw new AppError('sync.badMessage');
   }
 
+  /** Runs a conversation, and stops the link with its cause if it fails. */
+  async guard<Result>(conversation: () => Promise<Result>): Promise<Result> {
+    try {
+      return await conversation();
+    } catch (error) {
+      await this.stop(toAppError(error));
+      throw error;
+    }
+  }
+
   /** Tells the other side why, as far as the link still allows, and hangs up. */
   async stop(cause: AppError): Promise<void> {
     this.queued = [];
     const farewell = this.send(stopMessage(cause)).catch(() => {});
     await Promise.all([farewell, this.wire.hangUp(cause, FAREWELL_MS)]);
+  }
+
+  /** For the side that spoke last: the other side's hanging up acknowledges it. */
+  finish(): Promise<void> {
+    return this.wire.hangUp(new AppError('sync.dropped'), FAREWELL_MS);
   }
 
   close(): void {
@@ -90,6 +114,7 @@ export class Channel {
     if (length > MAX_MESSAGE_BYTES) throw new AppError('sync.badMessage');
     const body = await this.input.read(length);
     if (head >= CHUNK_FLAG) return body;
+    this.receivedBytes += length;
     const message = parse(body);
     if (message.type !== 'stop') return message;
     const cause = stopCause(message);
@@ -107,7 +132,7 @@ function header(value: number): Uint8Array {
 function parse(body: Uint8Array): Message {
   try {
     // The decoder allocates an array at its announced length, which must not exceed what could follow.
-    return messageSchema.parse(decode(body, { maxArrayLength: Math.min(body.length, 1 << 16) }));
+    return messageSchema.parse(decode(body, { maxArrayLength: Math.min(body.length, MAX_LIST_LENGTH) }));
   } catch {
     throw new AppError('sync.badMessage');
   }

@@ -13,7 +13,7 @@ export class ByteReader {
       const piece = this.rest.subarray(0, missing);
       this.rest = this.rest.subarray(piece.length);
       if (piece.length === length) return piece;
-      pieces.push(piece);
+      if (piece.length > 0) pieces.push(piece);
       missing -= piece.length;
     }
     return join(pieces);

@@ -1,0 +1,151 @@
+import { AppError, hasCode } from '../../errors';
+import type { BlobWriter } from '../../media/blobs';
+import { blobsNeeded, mergeRecords } from '../../merge/merge';
+import type { Stop } from '../../ports';
+import type { StoredRecord } from '../../records/types';
+import { CHUNK_BYTES, type MessageOf, type Skip } from '../messages';
+import { RECORD_WEIGHT } from './tally';
+import { sendPages, type Turn } from './turn';
+
+/** Media is skipped rather than leave the device with less than this. */
+const RESERVE_BYTES = 200 * 1024 * 1024;
+
+interface Parcel {
+  record: StoredRecord;
+  blobs: string[];
+  skip?: Skip['reason'];
+}
+
+/** One batch on its way in: asks for the blobs that are missing, and merges each record once its own are here. */
+export class Delivery {
+  private readonly parcels: Parcel[] = [];
+  /** Sizes of the blobs still to arrive, in their order. */
+  private readonly awaited = new Map<string, number>();
+  private readonly held = new Set<string>();
+  private readonly pins: Stop[] = [];
+  private written = 0;
+
+  constructor(
+    private readonly turn: Turn,
+    private readonly batch: MessageOf<'item'>[],
+  ) {}
+
+  /** Returns how many records were written. */
+  async run(): Promise<number> {
+    const { channel } = this.turn;
+    let filing: Promise<void> | undefined;
+    try {
+      await this.plan();
+      const requests = [...this.awaited];
+      await sendPages(channel, [...this.awaited.keys()], (blobs) => ({ type: 'need', blobs }));
+      await channel.send({ type: 'end' });
+      await this.mergeReady();
+      for (const [name, size] of requests) {
+        // One blob is made durable while the next one arrives.
+        const writer = await this.receiveBlob(size, filing);
+        filing = this.file(name, writer);
+      }
+      await filing;
+      await channel.send({ type: 'end' });
+      return this.written;
+    } finally {
+      await Promise.allSettled([filing]);
+      for (const release of this.pins) release();
+    }
+  }
+
+  private async plan(): Promise<void> {
+    const { records, blobs: store, ports } = this.turn.device;
+    let room = (await ports.files.freeBytes()) - RESERVE_BYTES;
+    for (const { item: record, blobs: offered, sizes } of this.batch) {
+      const blobs = blobsNeeded(records, record);
+      const missing = new Map<string, number>();
+      const parcel: Parcel = { record, blobs };
+      const sizeOf = new Map(offered.map((name, index) => [name, sizes[index]]));
+      for (const name of blobs) {
+        this.pins.push(store.pin(name));
+        const size = sizeOf.get(name);
+        if (this.awaited.has(name)) continue;
+        if ((await store.size(name)) !== null) this.held.add(name);
+        else if (typeof size === 'number') missing.set(name, size);
+        else parcel.skip = 'damaged';
+      }
+      const bytes = [...missing.values()].reduce((sum, size) => sum + size, 0);
+      if (bytes > 0 && bytes > room) parcel.skip ??= 'space';
+      if (!parcel.skip) {
+        room -= bytes;
+        for (const [name, size] of missing) this.awaited.set(name, size);
+      }
+      this.parcels.push(parcel);
+    }
+  }
+
+  private async receiveBlob(size: number, filing: Promise<void> | undefined): Promise<BlobWriter> {
+    const { device, channel, tally } = this.turn;
+    // Its failure is raised below, once there is a writer to abandon.
+    filing?.catch(() => {});
+    const writer = await device.blobs.create();
+    let appending: Promise<void> | undefined;
+    try {
+      for (let left = size; left > 0;) {
+        const [chunk] = await Promise.all([channel.receiveChunk(Math.min(left, CHUNK_BYTES)), appending]);
+        appending = writer.append(chunk);
+        left -= chunk.length;
+        tally.advance(chunk.length);
+      }
+      await Promise.all([appending, filing]);
+      return writer;
+    } catch (error) {
+      await Promise.allSettled([appending]);
+      await writer.abandon();
+      throw error;
+    }
+  }
+
+  /** The link is authenticated, so a wrong hash means a file that is damaged on the other device. */
+  private async file(name: string, writer: BlobWriter): Promise<void> {
+    try {
+      const blob = await writer.commit(name.split('.')[1] ?? '', (actual) => {
+        if (actual !== name) throw new AppError('core.damagedItem');
+      });
+      this.pins.push(blob.release);
+      this.held.add(name);
+    } catch (error) {
+      await writer.abandon();
+      if (!hasCode(error, 'core.damagedItem')) throw error;
+    }
+    this.awaited.delete(name);
+    await this.mergeReady();
+  }
+
+  /** Keeps the sender's order, so a record waits for those before it. */
+  private async mergeReady(): Promise<void> {
+    const { device, channel, tally } = this.turn;
+    const waits = ({ blobs, skip }: Parcel): boolean => !skip && blobs.some((name) => this.awaited.has(name));
+    const firstWaiting = this.parcels.findIndex(waits);
+    const parcels = this.parcels.splice(0, firstWaiting < 0 ? this.parcels.length : firstWaiting);
+    if (parcels.length === 0) return;
+
+    const isHeld = (name: string): boolean => this.held.has(name);
+    const ready: StoredRecord[] = [];
+    const skipped: Skip[] = [];
+    for (const { record, blobs, skip } of parcels) {
+      if (skip || !blobs.every(isHeld)) skipped.push(this.skip(record, skip ?? 'damaged'));
+      // A save made meanwhile can change which blobs the merge keeps. The next turn then brings them.
+      else if (blobsNeeded(device.records, record).every(isHeld)) ready.push(record);
+    }
+    const { written, conflictIds } = mergeRecords(device.records, ready);
+    this.written += written.length;
+    for (const id of written) tally.received.add(id);
+    for (const id of conflictIds) tally.conflictIds.add(id);
+    tally.advance(parcels.length * RECORD_WEIGHT);
+    await channel.send({ type: 'written', ids: written, skipped });
+  }
+
+  private skip(record: StoredRecord, reason: Skip['reason']): Skip {
+    const { device, tally } = this.turn;
+    const title = device.records.showsTitle(record) ? (record.content?.title ?? null) : null;
+    tally.skipped.set(record.id, { id: record.id, title, reason });
+    return { id: record.id, reason };
+  }
+}

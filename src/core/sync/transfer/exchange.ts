@@ -1,0 +1,33 @@
+import type { Device } from '../../workspace/service';
+import type { Channel } from '../link/channel';
+import { Inventory } from './inventory';
+import { receiveTurn } from './receive';
+import { sendTurn } from './send';
+import type { Tally } from './tally';
+
+/** Only edits made during the sync could keep it going this long. They go with the next one. */
+const MAX_TURNS = 32;
+
+/** The two devices take turns to send, the caller first, until a turn each way has moved nothing. */
+export async function exchange(
+  device: Device,
+  channel: Channel,
+  tally: Tally,
+  calling: boolean,
+): Promise<void> {
+  const turn = { device, channel, tally, inventory: new Inventory(device.ports) };
+  // What cannot be encrypted or decrypted just now stays behind. The rest goes on, and the cause is told last.
+  const troubles: unknown[] = [];
+  const settle = (): Promise<unknown> =>
+    device.settler.settle().catch((error: unknown) => troubles.push(error));
+  let sending = !calling;
+  for (let turns = 0, idle = 0; idle < 2 && turns < MAX_TURNS; turns++) {
+    sending = !sending;
+    if (sending) await settle();
+    const written = await (sending ? sendTurn(turn) : receiveTurn(turn));
+    idle = written > 0 ? 0 : idle + 1;
+  }
+  if (sending) await channel.finish();
+  else channel.close();
+  if (troubles.length > 0) throw troubles[0];
+}
