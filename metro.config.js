@@ -11,4 +11,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
 
 if (process.env.METRO_WORKERS) config.maxWorkers = Number(process.env.METRO_WORKERS);
 
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+// NativeWind puts this path into the cache's key. By name, the cache serves every checkout and install.
+config.transformerPath = '@expo/metro-config/build/transform-worker/transform-worker';
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16, disableTypeScriptGeneration: true });
