@@ -8,33 +8,39 @@ import { outlineOf, THUMBNAIL_COLUMNS } from './outline';
 import { recordingSchema, sampleRateSchema, type Recording } from './recording';
 import { measureGain, renderWav } from './render';
 import { framesIn, readSampleRate } from './stored';
-import { hasRoomToRecord, Take } from './take';
+import { hasRoomToRecord, salvageTake, Take } from './take';
 import type { AudioApi, TakeRequest } from './types';
 import { framesToMs, wavHeader } from './wav';
 
-type RunningTakes = Map<string, { take: Take; request: TakeRequest }>;
+type ListeningApi = Pick<AudioApi, 'recordingUrl' | 'memoUrl'>;
 
-/** A memo that cannot reach its item is kept at the root of Recordings. */
-async function keep(
-  session: Session,
-  title: string,
-  destination: Destination,
-  payload: Recording,
-): Promise<string> {
-  const folderId = destination.itemId ? null : (destination.folderId ?? null);
-  return (await session.items.create({ kind: 'recording', folderId, title, payload })).id;
+interface Kept {
+  title: string;
+  payload: Recording;
+  destination: Destination;
+  locked?: boolean;
 }
 
-function createAudioApi(session: Session, takes: RunningTakes, { files, scheduler }: Ports): AudioApi {
-  function running(takeId: string): { take: Take; request: TakeRequest } {
+/** A memo that never reached its item is kept at the root of Recordings, locked if that item is. */
+async function keep({ records }: Device, session: Session, { destination, ...item }: Kept): Promise<string> {
+  const { itemId, folderId = null } = destination;
+  const { id } = await session.items.create({
+    ...item,
+    kind: 'recording',
+    folderId: itemId ? null : folderId,
+    lockedLike: [itemId, folderId ?? undefined].find((guard) => records.row(guard)?.protected),
+  });
+  return id;
+}
+
+function createRecordingApi(device: Device, session: Session): Omit<AudioApi, keyof ListeningApi> {
+  const { files } = device.ports;
+  const takes = new Map<string, TakeRequest & { take: Take }>();
+
+  function running(takeId: string, { ending = false } = {}): TakeRequest & { take: Take } {
     const entry = takes.get(takeId);
     if (!entry) throw new AppError('recordings.takeEnded');
-    return entry;
-  }
-
-  function ending(takeId: string): { take: Take; request: TakeRequest } {
-    const entry = running(takeId);
-    takes.delete(takeId);
+    if (ending) takes.delete(takeId);
     return entry;
   }
 
@@ -48,44 +54,20 @@ function createAudioApi(session: Session, takes: RunningTakes, { files, schedule
         recoveryNote: request.title,
       });
       await writer.append(header);
-      takes.set(writer.id, { take: new Take(writer, request.sampleRate, files), request });
+      takes.set(writer.id, { ...request, take: new Take(writer, request.sampleRate, files) });
       return writer.id;
     },
     appendTake: async (takeId, pcm) => running(takeId).take.append(pcm),
     async finishTake(takeId) {
-      const { take, request } = ending(takeId);
-      return keep(session, request.title, request.destination, await take.finish());
+      const { take, title, destination } = running(takeId, { ending: true });
+      return keep(device, session, { title, destination, payload: await take.finish() });
     },
     async finishMemo(takeId) {
-      const recording = await ending(takeId).take.finish();
+      const recording = await running(takeId, { ending: true }).take.finish();
       const { attachmentId, durationMs } = recording;
       return { attachmentId, durationMs, peaks: outlineOf(recording, THUMBNAIL_COLUMNS) };
     },
-    discardTake: async (takeId) => ending(takeId).take.discard(),
-    async recordingUrl(itemId, unchecked, name = 'recording.wav') {
-      const recording = recordingSchema.parse(unchecked);
-      const { sampleRate, edits } = recording;
-      const openTake = (): Promise<BlobReader> => session.openAttachment(itemId, recording.attachmentId);
-      const gain = await reading(openTake, async (take) =>
-        edits.normalise ? measureGain(take, recording) : 1,
-      );
-      return session.publish(
-        itemId,
-        renderWav({ name: safeFileName(name), sampleRate, edits, gain, openTake }, scheduler),
-      );
-    },
-    async memoUrl(itemId, attachmentId) {
-      const openTake = (): Promise<BlobReader> => session.openAttachment(itemId, attachmentId);
-      const [sampleRate, frames] = await reading(
-        openTake,
-        async (take) => [await readSampleRate(take), framesIn(take)] as const,
-      );
-      const edits = unedited(framesToMs(frames, sampleRate));
-      return session.publish(
-        itemId,
-        renderWav({ name: 'memo.wav', sampleRate, edits, gain: 1, openTake }, scheduler),
-      );
-    },
+    discardTake: async (takeId) => running(takeId, { ending: true }).take.discard(),
   };
 }
 
@@ -101,9 +83,47 @@ async function reading<Result>(
   }
 }
 
-export function createAudioService({ ports }: Device): Service<AudioApi> {
+function createListeningApi({ scheduler }: Ports, session: Session): ListeningApi {
   return {
+    async recordingUrl(itemId, unchecked, name = 'recording.wav') {
+      const recording = recordingSchema.parse(unchecked);
+      const { sampleRate, edits } = recording;
+      const openTake = (): Promise<BlobReader> => session.openAttachment(itemId, recording.attachmentId);
+      const gain = await reading(openTake, async (take) =>
+        edits.normalise ? measureGain(take, recording) : 1,
+      );
+      return session.publish(
+        itemId,
+        renderWav({ name: safeFileName(name), sampleRate, edits, gain, openTake }, scheduler),
+      );
+    },
+    async memoUrl(itemId, attachmentId) {
+      const openTake = (): Promise<BlobReader> => session.openAttachment(itemId, attachmentId);
+      const memo = await reading(openTake, async (take) => {
+        const sampleRate = sampleRateSchema.parse(await readSampleRate(take));
+        return { sampleRate, edits: unedited(framesToMs(framesIn(take), sampleRate)) };
+      });
+      return session.publish(itemId, renderWav({ ...memo, name: 'memo.wav', gain: 1, openTake }, scheduler));
+    },
+  };
+}
+
+export function createAudioService(device: Device): Service<AudioApi> {
+  return {
+    connect: (session) => ({
+      ...createRecordingApi(device, session),
+      ...createListeningApi(device.ports, session),
+    }),
     openWhileLocked: ['appendTake', 'finishTake', 'finishMemo', 'discardTake'],
-    connect: (session) => createAudioApi(session, new Map(), ports),
+    async recover(session, upload) {
+      const payload = await salvageTake(upload.attachmentId, upload.reader, device.ports.scheduler);
+      if (!payload) return;
+      await keep(device, session, {
+        title: upload.note,
+        payload,
+        destination: upload,
+        locked: upload.protected,
+      });
+    },
   };
 }
