@@ -1,4 +1,4 @@
-import { getStroke } from 'perfect-freehand';
+import { getStrokeOutlinePoints, getStrokePoints, type StrokePoint } from 'perfect-freehand';
 import { between, boundsOf, clamp, distance, tenths, toPoints, type Point } from './points';
 import type { Stroke } from './schema';
 
@@ -45,21 +45,34 @@ function shapeEdge(stroke: Stroke, grow: number): Point[] {
   }));
 }
 
-function freehand(stroke: Stroke, points: Point[]): Point[] {
+/** perfect-freehand's outline crosses itself where the hand turns back, which leaves a notch; whole caps do not. */
+function splitAtReversals(path: StrokePoint[]): StrokePoint[][] {
+  const runs: StrokePoint[][] = [[]];
+  path.forEach((point, at) => {
+    runs.at(-1)!.push(point);
+    const vector = path[at + 1]?.vector;
+    if (vector && point.vector[0] * vector[0] + point.vector[1] * vector[1] < 0)
+      runs.push([{ ...point, vector }]);
+  });
+  return runs;
+}
+
+function freehand(stroke: Stroke, points: Point[]): Point[][] {
   let pressure = 0.5;
   const samples = points.map((point, at) => {
     const speed = clamp(distance(point, points[at - 1] ?? point) / FAST_GAP, 0, 1);
     pressure += (0.75 - 0.55 * speed - pressure) * 0.3;
     return [point.x, point.y, pressure];
   });
-  return getStroke(samples, {
+  const path = getStrokePoints(samples, { size: 2, streamline: 0.25, last: true });
+  const nib = {
     size: lineWidth(stroke),
     thinning: stroke.tool === 'pen' ? 0.6 : 0,
     smoothing: 0.3,
-    streamline: 0.25,
     simulatePressure: false,
     last: true,
-  }).map(([x, y]) => ({ x, y }));
+  };
+  return splitAtReversals(path).map((run) => getStrokeOutlinePoints(run, nib).map(([x, y]) => ({ x, y })));
 }
 
 function outlineOf(stroke: Stroke): Outline {
@@ -72,7 +85,7 @@ function outlineOf(stroke: Stroke): Outline {
   if (stroke.tool === 'line' || points.length <= 2) {
     return { rings: [capsule(points[0]!, points.at(-1)!, radius)], curved: false };
   }
-  return { rings: [freehand(stroke, points)], curved: true };
+  return { rings: freehand(stroke, points), curved: true };
 }
 
 /** The stroke without its width; for a fill, its edges. */
