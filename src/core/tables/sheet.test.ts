@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addressOf, MAX_COLUMNS, MAX_ROWS, positionOf } from './address';
-import { changesBetween, Sheet } from './sheet';
+import { followCells, Sheet } from './sheet';
 import { MAX_INPUT_LENGTH } from './table';
 import { isError } from './values';
 
@@ -127,11 +127,11 @@ describe('recalculation', () => {
     const edits = fc.array(fc.dictionary(address, input, { maxKeys: 3 }), { minLength: 20, maxLength: 40 });
     fc.assert(
       fc.property(edits, (steps) => {
-        const sheet = new Sheet({});
+        const follow = followCells();
         let cells = {};
         for (const step of steps) {
           const next = Object.fromEntries(Object.entries({ ...cells, ...step }).filter(([, text]) => text));
-          sheet.edit(changesBetween(cells, next));
+          const sheet = follow(next);
           cells = next;
           const full = new Sheet(cells);
           expect(positions.map((each) => sheet.valueAt(each))).toEqual(

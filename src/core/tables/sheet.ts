@@ -108,9 +108,26 @@ export class Sheet {
 }
 
 /** The edit that turns `before` into `after`. */
-export function changesBetween(before: Cells, after: Cells): Cells {
+function changesBetween(before: Cells, after: Cells): Cells {
   const changes: Cells = {};
   for (const address in before) if (!(address in after)) changes[address] = '';
   for (const address in after) if (before[address] !== after[address]) changes[address] = after[address]!;
   return changes;
+}
+
+/** Past this many changes, as when a row is added, building afresh is quicker than unlinking each. */
+const REBUILD_FROM = 1000;
+
+/** Gives the sheet for each version of a table's cells, by editing the one for the version before. */
+export function followCells(): (cells: Cells) => Sheet {
+  let known: Cells = {};
+  let sheet = new Sheet(known);
+  return (cells) => {
+    if (cells === known) return sheet;
+    const changes = changesBetween(known, cells);
+    if (Object.keys(changes).length < REBUILD_FROM) sheet.edit(changes);
+    else sheet = new Sheet(cells);
+    known = cells;
+    return sheet;
+  };
 }

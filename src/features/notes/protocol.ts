@@ -63,6 +63,7 @@ export type PageEvent =
   | { type: 'shown'; embed: Embed<'image' | 'voiceMemo'> }
   | { type: 'open'; embed: Embed }
   | { type: 'seek'; embed: Embed<'voiceMemo'>; progress: number }
+  | { type: 'removed'; attachmentId: string }
   | { type: 'mediaNotPasted' };
 
 /** In the shape of tentap's own messages. */

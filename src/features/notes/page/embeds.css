@@ -2,7 +2,7 @@
   display: flex;
   align-items: flex-start;
   margin: 0.7em 0;
-  margin-inline-end: -14px;
+  margin-inline-end: -12px;
   cursor: default;
   user-select: none;
 }

@@ -55,6 +55,7 @@ const embedView: NodeViewRenderer = ({ node, editor, getPos }) => {
     destroy() {
       watcher.unobserve(dom);
       shown.delete(dom);
+      if (embed.type === 'voiceMemo') tellHost({ type: 'removed', attachmentId: embed.attrs.attachmentId });
     },
   };
 };

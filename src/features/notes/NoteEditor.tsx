@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Label, Notice, Sheetlet, useIsWide } from '@/components/ui';
+import { plainText, type NoteNode } from '@/core/notes/document';
+import { useTheme } from '@/theme';
+import { EditorScreen } from '../editor/EditorScreen';
+import type { ItemEditor } from '../editor/types';
+import { NotePage } from './NotePage';
+import { NoteToolbar, UndoButtons } from './NoteToolbar';
+import { useEmbeds } from './useEmbeds';
+import { useNotePage } from './useNotePage';
+
+function ReadOnlyNote({ doc }: { doc: NoteNode }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollView contentContainerClassName="w-full max-w-3xl gap-4 self-center p-[18px]">
+      <Notice tone="info" message={t('notes.readOnly')} />
+      <Label userText selectable>
+        {plainText(doc)}
+      </Label>
+    </ScrollView>
+  );
+}
+
+export function NoteEditor({ editor }: { editor: ItemEditor<'note'> }): ReactNode {
+  const { content } = useTheme();
+  const isWide = useIsWide();
+  const [isNew] = useState(!editor.stored);
+  const { link, isEditable } = useNotePage(editor);
+  const { inserts, overlays } = useEmbeds(link, editor);
+
+  if (!isEditable) {
+    return (
+      <EditorScreen editor={editor}>
+        <ReadOnlyNote doc={editor.payload.doc} />
+      </EditorScreen>
+    );
+  }
+
+  // On a phone the toolbar is last, so it rides on the keyboard, under the thumb.
+  return (
+    <EditorScreen editor={editor} actions={<UndoButtons link={link} />}>
+      <View
+        className={`w-full max-w-4xl flex-1 self-center px-2.5 pt-1 ${isWide ? 'flex-col-reverse pb-5' : ''}`}
+      >
+        <Sheetlet style={{ flex: 1, padding: 8, backgroundColor: content.note.page }}>
+          <NotePage link={link} autofocus={isNew} />
+        </Sheetlet>
+        <NoteToolbar link={link} inserts={inserts} />
+      </View>
+      {overlays}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import { fromByteArray } from 'base64-js';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MenuEntry } from '@/components/ui';
+import { reportError, toast } from '@/components/ui/feedback';
+import type { Drawing } from '@/core/drawing';
+import type { Embed, EmbedType } from '@/core/notes/embeds';
+import { workspace } from '@/device/connection';
+import { pickMedia } from '../albums/pickMedia';
+import { DrawingDialog } from '../drawing/DrawingDialog';
+import type { ItemEditor } from '../editor/types';
+import { MemoRecorder } from '../recordings/MemoRecorder';
+import { EMBED_ICONS } from './embedIcons';
+import { ImageDialog } from './ImageDialog';
+import { usePageEvent, type PageLink } from './pageLink';
+import { useMemos } from './useMemos';
+
+type Overlay = { type: 'recorder' } | { type: 'pad' } | Embed<'handwriting' | 'image'>;
+
+/** Adding and reopening a note's voice memos, handwriting and images. */
+export function useEmbeds(
+  link: PageLink,
+  { id, destination }: ItemEditor<'note'>,
+): { inserts: MenuEntry[]; overlays: ReactNode } {
+  const { t } = useTranslation();
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const close = (): void => setOverlay(null);
+  const insert = (embed: Embed): void => link.send({ type: 'insert', embed });
+
+  async function addImage(): Promise<void> {
+    const picked = await pickMedia('image', destination);
+    if (!picked) return;
+    const { attachmentId, thumbnailId, width, height } = picked;
+    insert({ type: 'image', attrs: { attachmentId, thumbnailId, width, height } });
+  }
+
+  async function sendPicture({ attachmentId, thumbnailId }: Embed<'image'>['attrs']): Promise<void> {
+    const bytes = await workspace.media.read(id, thumbnailId);
+    // An image element goes by the bytes, whichever raster type is named.
+    link.send({ type: 'picture', attachmentId, url: `data:image/jpeg;base64,${fromByteArray(bytes)}` });
+  }
+
+  function keepInk(drawing: Drawing): void {
+    const embed = { type: 'handwriting', attrs: { drawing } } as const;
+    if (overlay?.type === 'handwriting') link.send({ type: 'redrawn', embed });
+    else if (drawing.strokes.length > 0) insert(embed);
+  }
+
+  useMemos(link, id);
+  usePageEvent(
+    link,
+    'shown',
+    ({ embed }) => embed.type === 'image' && sendPicture(embed.attrs).catch(reportError),
+  );
+  usePageEvent(link, 'open', ({ embed }) => embed.type !== 'voiceMemo' && setOverlay(embed));
+  usePageEvent(link, 'mediaNotPasted', () => toast(t('notes.mediaNotPasted')));
+
+  const entry = (type: EmbedType, onPress: () => void): MenuEntry => ({
+    label: t(`notes.${type}`),
+    icon: EMBED_ICONS[type],
+    onPress,
+  });
+
+  return {
+    inserts: [
+      entry('voiceMemo', () => setOverlay({ type: 'recorder' })),
+      entry('handwriting', () => setOverlay({ type: 'pad' })),
+      entry('image', addImage),
+    ],
+    overlays: (
+      <>
+        <MemoRecorder
+          open={overlay?.type === 'recorder'}
+          destination={destination}
+          onDone={({ attachmentId, durationMs, peaks }) =>
+            insert({ type: 'voiceMemo', attrs: { attachmentId, durationMs, peaks } })
+          }
+          onClose={close}
+        />
+        <DrawingDialog
+          open={overlay?.type === 'pad' || overlay?.type === 'handwriting'}
+          title={t('notes.handwriting')}
+          drawing={overlay?.type === 'handwriting' ? overlay.attrs.drawing : undefined}
+          onDone={keepInk}
+          onClose={close}
+        />
+        {overlay?.type === 'image' && (
+          <ImageDialog itemId={id} attachmentId={overlay.attrs.attachmentId} onClose={close} />
+        )}
+      </>
+    ),
+  };
+}

@@ -1,0 +1,91 @@
+import { fromByteArray } from 'base64-js';
+import { useEffect, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { reportError } from '@/components/ui/feedback';
+import { readAsset } from '@/device/assets';
+import type { Theme } from '@/theme';
+import { useLook } from '@/theme/look';
+import { FONT_FILES } from '@/theme/typefaces/files';
+import { faceFor, metricsOf, TEXT_VARIANTS, type Face } from '@/theme/typefaces/lettering';
+import type { PageLink } from './pageLink';
+import type { FontFile } from './protocol';
+
+/** A page of writing is set a little larger and looser than the interface. */
+const FONT_SIZE = 17;
+const EXTRA_LEADING = 0.1;
+
+const DESCRIPTORS = { regular: {}, bold: { weight: 'bold' }, italic: { style: 'italic' } } as const;
+
+/** The browser slants a face that has no italic. */
+function readFace(face: Face): Promise<FontFile[]> {
+  return Promise.all(
+    Object.entries(face ? FONT_FILES[face] : {}).map(async ([cut, file]) => ({
+      descriptors: DESCRIPTORS[cut as keyof typeof DESCRIPTORS],
+      base64: fromByteArray(await readAsset(file as number)),
+    })),
+  );
+}
+
+function themeVariables({ scheme, colors, content, radii }: Theme): Record<string, string> {
+  return {
+    ...content.note,
+    scheme,
+    text: colors.text,
+    soft: colors.textSoft,
+    caret: colors.caret,
+    selection: colors.textSelection,
+    accent: colors.accent,
+    'on-accent': colors.onAccent,
+    focus: colors.focus,
+    hairline: colors.hairline,
+    scrollbar: colors.scrollbar,
+    played: content.waveform.played,
+    unplayed: content.waveform.unplayed,
+    radius: `${radii.control}px`,
+  };
+}
+
+/** Keeps the page in the app's theme, typeface and language, without reloading it. */
+export function usePageLook(link: PageLink, starts: number): void {
+  const { t, i18n } = useTranslation();
+  const { theme, lettering, isRtl } = useLook();
+  const { fontScale } = useWindowDimensions();
+  const face = faceFor(lettering.typeface, lettering.script);
+  const textScale = Math.min(lettering.textScale * fontScale, TEXT_VARIANTS.body.maxGrowth);
+
+  useLayoutEffect(() => {
+    if (starts === 0) return;
+    const { scale, leading } = metricsOf(face);
+    const variables = {
+      ...themeVariables(theme),
+      'font-size': `${FONT_SIZE * scale * textScale}px`,
+      leading: String(leading + EXTRA_LEADING),
+      placeholder: JSON.stringify(t('notes.placeholder')),
+    };
+    const labels = {
+      note: t('notes.note'),
+      checklist: t('notes.checklist'),
+      voiceMemo: t('notes.voiceMemo'),
+      handwriting: t('notes.handwriting'),
+      image: t('notes.image'),
+      play: t('common.play'),
+      pause: t('common.pause'),
+      remove: t('common.remove'),
+    };
+    const direction = isRtl ? 'rtl' : 'ltr';
+    link.send({
+      type: 'look',
+      look: { variables, labels, direction, language: i18n.language, palette: theme.content.canvas },
+    });
+  }, [link, starts, theme, face, textScale, isRtl, t, i18n.language]);
+
+  useEffect(() => {
+    if (starts === 0) return;
+    let isWanted = true;
+    readFace(face).then((files) => isWanted && link.send({ type: 'fonts', files }), reportError);
+    return () => {
+      isWanted = false;
+    };
+  }, [link, starts, face]);
+}
