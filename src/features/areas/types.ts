@@ -13,7 +13,8 @@ export interface CreateAction {
 export interface KindUi<K extends Kind> {
   /** The card's body under its title; in a grid, the whole tile. */
   Preview: ComponentType<{ item: ItemSummary<K>; preview: PreviewOf<K> }>;
-  Editor: ComponentType<{ editor: ItemEditor<K> }>;
+  /** A kind without one is edited in its area's `ListFrame`. */
+  Editor?: ComponentType<{ editor: ItemEditor<K> }>;
   /** What a new item starts from, for kinds that start in their editor. */
   blank?(): PayloadOf<K>;
 }
@@ -21,7 +22,7 @@ export interface KindUi<K extends Kind> {
 /** All that Home, Library, Trash and search know about an area. */
 export interface AreaUi {
   layout: 'list' | 'grid';
-  /** The first is the create button's; when there are more, the button offers them in a sheet. */
+  /** The first is the create button's; any others are smaller buttons beside it. */
   useCreateActions(folderId: string | null): CreateAction[];
   kinds: { [K in Kind]?: KindUi<K> };
   /** Wraps the Library's list, to add tabs or a drop target. */

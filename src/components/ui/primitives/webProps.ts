@@ -4,14 +4,19 @@ import { Platform } from 'react-native';
 interface WebProps {
   onKeyDown?(event: KeyboardEvent<HTMLElement>): void;
   onContextMenu?(event: MouseEvent<HTMLElement>): void;
+  onMouseDown?(event: MouseEvent<HTMLElement>): void;
   /** Null takes a Pressable out of focus altogether. */
   tabIndex?: null;
+  'aria-colcount'?: number;
+  'aria-colindex'?: number;
   'aria-current'?: 'page';
   'aria-describedby'?: string;
   'aria-haspopup'?: 'menu';
   'aria-invalid'?: boolean;
   'aria-level'?: number;
   'aria-pressed'?: boolean;
+  'aria-rowcount'?: number;
+  'aria-rowindex'?: number;
 }
 
 /** Props that react-native-web passes to the DOM, and React Native's types do not know. Spread the result. */

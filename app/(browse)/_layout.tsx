@@ -1,0 +1,1 @@
+export { BrowseFrame as default } from '@/features/navigation/BrowseFrame';

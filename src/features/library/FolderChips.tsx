@@ -1,0 +1,83 @@
+import { Folder as FolderIcon, FolderPlus, Lock } from 'lucide-react-native';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Chip, IconButton } from '@/components/ui';
+import type { Folder } from '@/core/library/types';
+import { useFormat } from '@/i18n/useFormat';
+import { childrenOf } from './folderRows';
+import { contextMenuProps, pointAnchor, type OpenMenu } from './useEntryMenu';
+import { useEntryLabel } from './useEntryTitle';
+
+export interface FolderNavigationProps {
+  folders: Folder[];
+  /** From the top level to the open folder. */
+  path: Folder[];
+  onOpen(folderId: string | null): void;
+  onMenu: OpenMenu;
+  onCreate(): void;
+}
+
+/** The open folder among its siblings, after their parent; and beneath them its own subfolders. */
+export function FolderChips({ folders, path, onOpen, onMenu, onCreate }: FolderNavigationProps): ReactNode {
+  const { t } = useTranslation();
+  const { isRtl } = useFormat();
+  const labelOf = useEntryLabel();
+  const siblings = useRef<ScrollView>(null);
+  const current = path.at(-1);
+  const parent = path.at(-2);
+  const subfolders = current ? childrenOf(folders, current.id) : [];
+
+  const chip = (folder: Folder): ReactNode => (
+    <Chip
+      key={folder.id}
+      label={labelOf(folder)}
+      text={folder.title}
+      icon={folder.locked ? Lock : FolderIcon}
+      selected={folder === current}
+      onPress={() => onOpen(folder.id)}
+      onLongPress={({ nativeEvent }) => onMenu(folder, pointAnchor(nativeEvent.pageX, nativeEvent.pageY))}
+      onLayout={({ nativeEvent }) =>
+        folder === current &&
+        !isRtl &&
+        siblings.current?.scrollTo({ x: nativeEvent.layout.x - 96, animated: false })
+      }
+      {...contextMenuProps(folder, onMenu)}
+    />
+  );
+
+  return (
+    <View role="group" aria-label={t('library.folders')} className="pb-1">
+      <View className="flex-row items-center">
+        <ScrollView
+          ref={siblings}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-2 py-1 pe-2 ps-[18px]"
+        >
+          {parent ? (
+            chip(parent)
+          ) : (
+            <Chip label={t('library.all')} selected={!current} onPress={() => onOpen(null)} />
+          )}
+          {childrenOf(folders, parent?.id ?? null).map(chip)}
+          {folders.length === 0 && (
+            <Chip label={t('library.newFolder')} icon={FolderPlus} onPress={onCreate} />
+          )}
+        </ScrollView>
+        {folders.length > 0 && (
+          <IconButton icon={FolderPlus} label={t('library.newFolder')} className="me-3" onPress={onCreate} />
+        )}
+      </View>
+      {subfolders.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-2 px-[18px] py-1"
+        >
+          {subfolders.map(chip)}
+        </ScrollView>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { CheckCheck, X } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, IconButton, Label, useIsWide, type MenuEntry } from '@/components/ui';
+import { reportError } from '@/components/ui/feedback';
+import { useTheme } from '@/theme';
+import type { PagedEntries } from './usePagedEntries';
+import type { Selection } from './useSelection';
+
+/** Floats over the foot of a list, so that the cards stay where they are as a selection starts. */
+export function SelectionBar({
+  selection,
+  list,
+  actions,
+}: {
+  selection: Selection;
+  list: PagedEntries;
+  actions: MenuEntry[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const { shadows } = useTheme();
+  const isWide = useIsWide();
+  const count = selection.entries.length;
+  return (
+    <View pointerEvents="box-none" className="absolute inset-x-0 bottom-4 items-center px-3">
+      <View
+        role="toolbar"
+        aria-label={t('library.select')}
+        className="w-full max-w-2xl flex-row items-center rounded-control border border-outline bg-sheet p-1.5"
+        style={{ boxShadow: shadows.floating }}
+      >
+        <IconButton icon={X} label={t('common.cancel')} onPress={selection.end} />
+        <Label role="status" variant="label" className="flex-1">
+          {t('library.selected', { count })}
+        </Label>
+        <IconButton
+          icon={CheckCheck}
+          label={t('library.selectAll')}
+          onPress={() => list.readAll().then(selection.set, reportError)}
+        />
+        {actions.map(({ danger, ...action }) =>
+          isWide ? (
+            <Button key={action.label} {...action} variant={danger ? 'danger' : 'quiet'} />
+          ) : (
+            <IconButton key={action.label} {...action} tone={danger ? 'danger' : 'text'} />
+          ),
+        )}
+      </View>
+    </View>
+  );
+}

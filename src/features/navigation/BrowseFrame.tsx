@@ -1,0 +1,22 @@
+import { Slot } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useIsWide } from '@/components/ui';
+import { BottomBar } from './BottomBar';
+import { SideRail } from './SideRail';
+
+/** Home, Library and Trash. A Slot mounts only the one on show, so a place that is left holds no grant. */
+export function BrowseFrame(): ReactNode {
+  const isWide = useIsWide();
+  return (
+    <View className={`flex-1 ${isWide ? 'flex-row' : ''}`}>
+      {isWide && <SideRail />}
+      {/* Its own provider, so that the screen leaves no room for an edge that the bar already covers. */}
+      <SafeAreaProvider>
+        <Slot />
+      </SafeAreaProvider>
+      {!isWide && <BottomBar />}
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import { FlashList } from '@shopify/flash-list';
+import { Plus, Trash2 } from 'lucide-react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Blank, IconButton, Label, Sheetlet, Touchable } from '@/components/ui';
+import type { Item } from '@/core/library/types';
+import { workspace } from '@/device/connection';
+import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
+import { CreateButton } from '../library/CreateButton';
+import { trashEntries } from '../library/entryCommands';
+import { LoadFailure } from '../library/LoadFailure';
+import { useEntryTitle } from '../library/useEntryTitle';
+import { TrendChart } from './TrendChart';
+import { useMeasures } from './useMeasures';
+import { WeighInDialog } from './WeighInDialog';
+
+type WeighIn = Item<'weighIn'>;
+
+const latestFirst = (a: WeighIn, b: WeighIn): number =>
+  b.payload.date.localeCompare(a.payload.date) || b.createdAt - a.createdAt;
+
+export function WeighInList({ folderId }: { folderId: string | null }): ReactNode {
+  const { t } = useTranslation();
+  const { weight, day } = useMeasures();
+  const titleOf = useEntryTitle();
+  const [editing, setEditing] = useState<WeighIn | 'new' | null>(null);
+  const query = useWorkspaceQuery(['weighIns'], () => workspace.items.ofKind('weighIn'));
+  const rows = query.data
+    ?.filter((item) => (folderId ? item.folderId === folderId : !item.protected))
+    .sort(latestFirst);
+
+  function renderRow({ item, index }: { item: WeighIn; index: number }): ReactElement {
+    const { date, weightKg } = item.payload;
+    const earlier = rows?.[index + 1]?.payload;
+    const when = titleOf({ title: day(date), conflict: item.conflict });
+    return (
+      <Sheetlet role="article" className="m-1.5 flex-row items-center pe-1">
+        <Touchable
+          label={`${when}, ${weight(weightKg)}`}
+          onPress={() => setEditing(item)}
+          className="min-h-14 flex-1 flex-row items-center gap-3 rounded-card pe-2 ps-4"
+        >
+          <Label variant="body" className="flex-1">
+            {when}
+          </Label>
+          {earlier && (
+            <Label variant="small" tone="soft">
+              {weight(weightKg - earlier.weightKg, { signDisplay: 'exceptZero' })}
+            </Label>
+          )}
+          <Label variant="title">{weight(weightKg)}</Label>
+        </Touchable>
+        <IconButton
+          icon={Trash2}
+          tone="soft"
+          label={t('common.delete')}
+          onPress={() => trashEntries([item])}
+        />
+      </Sheetlet>
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      <LoadFailure error={query.error} className="px-[18px] py-1.5" onRetry={query.refetch} />
+      {rows?.length === 0 && (
+        <ScrollView contentContainerClassName="grow pb-20">
+          <Blank area="workouts" title={t('library.empty')} />
+        </ScrollView>
+      )}
+      {rows?.length ? (
+        <FlashList
+          data={rows}
+          keyExtractor={(item) => item.id}
+          renderItem={renderRow}
+          ListHeaderComponent={<TrendChart weighIns={rows.map((item) => item.payload).reverse()} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 104 }}
+        />
+      ) : null}
+      <CreateButton
+        labelled={rows?.length === 0}
+        actions={[{ label: t('workouts.newWeighIn'), icon: Plus, run: () => setEditing('new') }]}
+      />
+      {editing && (
+        <WeighInDialog
+          item={editing === 'new' ? undefined : editing}
+          folderId={folderId}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </View>
+  );
+}
