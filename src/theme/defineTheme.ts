@@ -1,7 +1,6 @@
 import { AREAS } from '@/core/kinds/areas';
 import { legible, mix, translucent } from './color';
-import { LUMINOUS_INKS } from './inks';
-import { PRINT_CANVAS } from './print';
+import { EXPORT_CANVAS, LUMINOUS_INKS } from './inks';
 import type { ContentColors, Theme, ThemeColors } from './types';
 
 type ChosenColor =
@@ -61,7 +60,7 @@ function deriveContent(
   const { card, raised, ground, groundEnd, text, textSoft, outline, accent, onAccent, danger, hairline } =
     colors;
   const paper = chosen.canvas?.paper ?? (isDark ? card : raised);
-  const inks = Object.entries({ ...(isDark ? LUMINOUS_INKS : PRINT_CANVAS.inks), ink: text }).map(
+  const inks = Object.entries({ ...(isDark ? LUMINOUS_INKS : EXPORT_CANVAS.inks), ink: text }).map(
     ([role, ink]) => [role, legible(ink, text, [paper, card, raised], GRAPHIC_CONTRAST)],
   );
   const wash = (share: number): string => mix(card, text, share);

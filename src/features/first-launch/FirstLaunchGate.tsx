@@ -1,3 +1,7 @@
-export function FirstLaunchGate({ children }: { children: React.ReactNode }): React.ReactNode {
-  return children;
+import type { ReactNode } from 'react';
+import { useSettings } from '@/stores/settings';
+import { FirstLaunch } from './FirstLaunch';
+
+export function FirstLaunchGate({ children }: { children: ReactNode }): ReactNode {
+  return useSettings((settings) => settings?.firstLaunchDone) ? children : <FirstLaunch />;
 }

@@ -1,4 +1,5 @@
 export { useTextStyle } from '@/theme/typefaces/useTextStyle';
+export { useTextScale } from '@/theme/typefaces/useTextScale';
 export { Backdrop } from './Backdrop';
 export { EmptyDrawing } from './EmptyDrawing';
 export { Glyph } from './Glyph';

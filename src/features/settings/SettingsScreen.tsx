@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { Languages, Palette, RefreshCw, SunMoon, Trash2 } from 'lucide-react-native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ListRow, Screen, SectionHeading, Sheet, Sheetlet } from '@/components/ui';
+import { LANGUAGES } from '@/i18n/languages';
+import { choose } from './choose';
+import { LanguagePicker } from './LanguagePicker';
+import { StorageSummary } from './StorageSummary';
+import { ThemePicker } from './ThemePicker';
+import { TypefacePicker } from './TypefacePicker';
+import { useChoices } from './useChoices';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { language, followsSystem, followsTheme } = useChoices();
+  const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+
+  return (
+    <Screen scroll back title={t('common.settings')}>
+      <Sheetlet className="p-2.5">
+        <ListRow
+          icon={Languages}
+          label={t('settings.language')}
+          detail={LANGUAGES[language].name}
+          onPress={() => setIsChoosingLanguage(true)}
+        />
+        <ListRow icon={RefreshCw} label={t('settings.sync')} onPress={() => router.push('/sync')} />
+        <ListRow icon={Trash2} label={t('common.trash')} onPress={() => router.push('/trash')} />
+      </Sheetlet>
+
+      <SectionHeading>{t('settings.theme')}</SectionHeading>
+      <ThemePicker />
+      <Button
+        variant="quiet"
+        icon={SunMoon}
+        className="self-start"
+        label={t('settings.followSystem')}
+        disabled={followsSystem}
+        onPress={() => choose({ theme: null })}
+      />
+
+      <SectionHeading>{t('settings.typeface')}</SectionHeading>
+      <TypefacePicker />
+      <Button
+        variant="quiet"
+        icon={Palette}
+        className="self-start"
+        label={t('settings.followTheme')}
+        disabled={followsTheme}
+        onPress={() => choose({ typeface: null })}
+      />
+
+      <SectionHeading>{t('settings.storage')}</SectionHeading>
+      <StorageSummary />
+
+      <Sheet
+        open={isChoosingLanguage}
+        title={t('settings.language')}
+        onClose={() => setIsChoosingLanguage(false)}
+      >
+        <LanguagePicker />
+      </Sheet>
+    </Screen>
+  );
+}
