@@ -19,7 +19,8 @@ export const IDLE_HAND: Hand = { trail: null, penSeenAt: -Infinity };
 
 /** A touch this soon after the pen is the hand that holds it. */
 const PALM_MS = 10_000;
-const MIN_STEP = 1;
+/** Closer samples would only record the jitter of whole pixels. */
+const MIN_STEP = 3;
 
 /** One pointer draws at a time. A pen takes over from a touch, whose trail was a palm's and is dropped. */
 export function followPointer(before: Hand, sample: PointerSample): { hand: Hand; finished?: Point[] } {

@@ -9,7 +9,7 @@ import { blankDrawing, type Drawing } from '@/core/drawing';
 import { DrawingPad } from './DrawingPad';
 import { HistoryButtons } from './HistoryButtons';
 import { useKeepOnLeaving } from './useKeepOnLeaving';
-import { useUndo } from './useUndo';
+import { useHistory } from '@/hooks/useHistory';
 
 interface DrawingDialogProps {
   open: boolean;
@@ -26,7 +26,7 @@ function OpenPad({ title, drawing: given, onDone, onClose }: DrawingDialogProps)
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [original] = useState(given ?? blankDrawing());
   const [drawing, setDrawing] = useState(original);
-  const history = useUndo(drawing, setDrawing);
+  const history = useHistory(drawing, setDrawing);
   const changed = drawing !== original;
 
   function keep() {

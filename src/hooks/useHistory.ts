@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState } from 'react';
 
 const MAX_STEPS = 100;
 
-export interface Undo<Value> {
+export interface History<Value> {
   canUndo: boolean;
   canRedo: boolean;
   change(value: Value): void;
@@ -20,7 +20,11 @@ interface Steps<Value> {
 }
 
 /** Undo and redo over a value that is kept elsewhere. A new `generation` forgets every step. */
-export function useUndo<Value>(value: Value, write: (value: Value) => void, generation = 0): Undo<Value> {
+export function useHistory<Value>(
+  value: Value,
+  write: (value: Value) => void,
+  generation = 0,
+): History<Value> {
   const [kept, setSteps] = useState<Steps<Value>>({ past: [], future: [], generation });
   const steps = kept.generation === generation ? kept : { past: [], future: [], generation };
   // A change may come after a picker or a request, from a render that is long gone.
