@@ -28,6 +28,10 @@ export function infoOf({ id, extension, size, sha256 }: StoredAttachment): Attac
   return { id, extension, size, sha256 };
 }
 
+function attachmentsOf({ attachments }: PlainContent): Record<string, AttachmentInfo> {
+  return Object.fromEntries(attachments.map((each) => [each.id, infoOf(each)]));
+}
+
 function definitionFor(kind: string): KindDefinition<unknown, unknown> {
   const definition = definitionOf(kind);
   if (!definition) throw new AppError('core.invalidItem');
@@ -78,7 +82,7 @@ export function createItemsApi(window: AppWindow): ItemsApi {
 
   function itemOf<K extends Kind>(row: RecordRow, content: PlainContent, payload: unknown): Item<K> {
     const { preview: _preview, ...entry } = summaryOf(row, window);
-    const attachments = Object.fromEntries(content.attachments.map((each) => [each.id, infoOf(each)]));
+    const attachments = attachmentsOf(content);
     return {
       ...entry,
       title: content.title,
@@ -154,7 +158,7 @@ export function createItemsApi(window: AppWindow): ItemsApi {
         return copyId;
       });
       hold(id, checked.content);
-      return { version: versionOf(meta), conflictId };
+      return { version: versionOf(meta), conflictId, attachments: attachmentsOf(checked.content) };
     },
     async close(id) {
       writable.delete(id);

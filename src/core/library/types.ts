@@ -71,6 +71,7 @@ export interface NewItem<K extends Kind = Kind> extends Draft<K> {
 }
 
 export interface SaveResult {
+  attachments: Record<string, AttachmentInfo>;
   version: string;
   /** Set when the item had changed since `baseVersion`: the other content is kept under this id. */
   conflictId: string | null;

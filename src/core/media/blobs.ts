@@ -90,12 +90,15 @@ export class BlobStore {
     const file = await files.open(path, 'write');
     const hasher = crypto.createSha256();
     let size = 0;
+    let torn = false;
     let closing: Promise<void> | undefined;
     let hash: string | undefined;
     const close = (): Promise<void> => (closing ??= file.close());
     return {
       append: async (bytes) => {
+        torn = true;
         await file.write(size, bytes);
+        torn = false;
         hasher.update(bytes);
         size += bytes.length;
       },
@@ -103,6 +106,8 @@ export class BlobStore {
       commit: async (extension, onNamed) => {
         if (!closing) await file.flush();
         await close();
+        // A write that failed part-way left bytes that the running hash has not seen.
+        if (torn) return this.adopt(path, extension, onNamed);
         hash ??= bytesToHex(hasher.digest());
         const name = blobName(hash, extension);
         onNamed?.(name);
@@ -116,11 +121,11 @@ export class BlobStore {
   }
 
   /** Files what an interrupted upload left behind. */
-  async adopt(path: string, extension: string, onNamed: (name: string) => void): Promise<StoredBlob> {
+  async adopt(path: string, extension: string, onNamed?: (name: string) => void): Promise<StoredBlob> {
     const reader = await this.openPath(path);
     const hash = await sha256Of(this.ports, reader).finally(reader.close);
     const name = blobName(hash, extension);
-    onNamed(name);
+    onNamed?.(name);
     return this.file(path, name, reader.size);
   }
 

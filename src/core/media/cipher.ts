@@ -26,6 +26,7 @@ export function attachmentSink(crypto: Crypto, blob: BlobWriter, key: Uint8Array
   let rest = new Uint8Array();
   let size = 0;
   let chunksWritten = 0;
+  let failed = false;
 
   async function writeChunks(secret: Uint8Array, bytes: Uint8Array, all: boolean): Promise<void> {
     const count = (all ? Math.ceil : Math.floor)(bytes.length / CHUNK);
@@ -36,7 +37,10 @@ export function attachmentSink(crypto: Crypto, blob: BlobWriter, key: Uint8Array
         bytes.subarray(index * CHUNK, (index + 1) * CHUNK),
       ),
     );
+    failed = true;
     if (count > 0) await blob.append(concatBytes(...chunks));
+    failed = false;
+    plainHasher.update(bytes.subarray(0, count * CHUNK));
     chunksWritten += count;
     rest = Uint8Array.from(bytes.subarray(count * CHUNK));
   }
@@ -47,14 +51,15 @@ export function attachmentSink(crypto: Crypto, blob: BlobWriter, key: Uint8Array
     async append(bytes) {
       if (key) {
         await writeChunks(key, rest.length > 0 ? concatBytes(rest, bytes) : bytes, false);
-        plainHasher.update(bytes);
       } else {
         await blob.append(bytes);
       }
       size += bytes.length;
     },
     async commit(id, extension, onNamed) {
-      if (key) await writeChunks(key, rest, true);
+      // After a failed write, only whole chunks are sure, and a last one would reuse that write's nonce.
+      if (key && failed) size = chunksWritten * CHUNK;
+      else if (key) await writeChunks(key, rest, true);
       const { name, release } = await blob.commit(key ? 'enc' : extension, onNamed);
       const sha256 = key ? bytesToHex(plainHasher.digest()) : name.slice(0, 64);
       return {

@@ -1,6 +1,6 @@
 import type { AppError } from '@/core/errors';
 import type { Kind, PayloadOf } from '@/core/kinds';
-import type { AttachmentInfo } from '@/core/library/types';
+import type { AttachmentInfo, Entry } from '@/core/library/types';
 import type { Destination } from '@/core/media/types';
 
 /** An open item. Changes are saved within 2 s, and at once on leaving; an untouched new item never is. */
@@ -23,6 +23,8 @@ export interface ItemEditor<K extends Kind = Kind> {
   saveError: AppError | null;
   setTitle(title: string): void;
   setPayload(change: (current: PayloadOf<K>) => PayloadOf<K>): void;
+  /** As the Library shows it; null until a new item's first save. */
+  entry: Entry | null;
   /** Saves now; rejects when that fails. */
   flush(): Promise<void>;
 }

@@ -1,0 +1,1 @@
+export { ItemRoute as default } from '@/features/editor/ItemRoute';
