@@ -1,4 +1,5 @@
 import { strFromU8 } from 'fflate';
+import { AppError } from '../errors';
 import type { ByteSource } from '../media/upload';
 
 /** By the sample entry of MP4 and QuickTime, or the codec id of Matroska and WebM. */
@@ -51,4 +52,8 @@ export async function videoCodec(source: ByteSource): Promise<string | null> {
     ? (head.match(/V_[A-Z0-9/]+/g) ?? [])
     : await sampleEntries(source, 0, source.size, PATH_TO_SAMPLES);
   return CODECS.find(([, known]) => ids.some((id) => known.test(id)))?.[0] ?? null;
+}
+
+export function unplayableError(codec: string | null): AppError {
+  return codec ? new AppError('albums.missingCodec', { codec }) : new AppError('albums.unplayable');
 }

@@ -11,7 +11,7 @@ function albumKind(area: 'images' | 'videos') {
       thumbnailId: picture?.thumbnailId ?? null,
       durationMs: video?.durationMs ?? 0,
     }),
-    attachmentIds: attachmentsOf,
+    attachmentIds: (file) => attachmentsOf(file),
     albumIds: ({ albumIds }) => albumIds,
   });
 }

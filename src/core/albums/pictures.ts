@@ -1,9 +1,5 @@
+import { scaleToFit, type Size } from '../drawing/points';
 import type { FileType } from '../files/fileType';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface EncodedImage {
   bytes: Uint8Array;
@@ -41,7 +37,7 @@ export function renditionFor(type: FileType): Encoding | null {
 
 /** The largest size of the same shape that fits the box. */
 export function fitInside(size: Size, box: Size): Size {
-  const scale = Math.min(box.width / size.width, box.height / size.height);
+  const scale = scaleToFit(size, box);
   return { width: size.width * scale, height: size.height * scale };
 }
 

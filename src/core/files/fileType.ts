@@ -14,10 +14,9 @@ export type Format = 'image' | 'video' | 'audio' | 'pdf' | 'text' | 'other';
 export const HEAD_BYTES = 1024;
 
 const UNKNOWN = 'application/octet-stream';
-/** Signatures that outweigh a name: HEIC photos, for one, are often passed on as `.jpg`. */
-const CERTAIN = ['pdf', 'png', 'jpg', 'gif', 'webp', 'avif', 'heic', 'heif'];
-/** Containers that several formats share, trusted only when the name says nothing. */
-const LIKELY = ['mov', 'mp4', 'webm', 'avi', 'wav', 'mp3', 'flac', 'ogg', 'svg'];
+/** The formats that are told by their first bytes, each before any whose signature it shares. */
+const IMAGES = ['png', 'jpg', 'gif', 'webp', 'avif', 'heic', 'heif'];
+const OTHERS = ['pdf', 'mov', 'mp4', 'webm', 'wav', 'mp3', 'flac', 'ogg', 'svg'];
 const TEXTUAL = /^text\/|[/+](json|xml|yaml|toml|sql)$|\/x-(sh|subrip|tex)$/;
 
 function typeOf(extension: string): FileType {
@@ -30,16 +29,19 @@ export function isUtf16(head: Uint8Array): boolean {
 }
 
 export function identify(name: string, head: Uint8Array): FileType {
-  const sniffed = filetypeextension(head);
-  const certain = CERTAIN.find((extension) => sniffed.includes(extension));
-  if (certain) return typeOf(certain);
-
   const named = typeOf(extensionOf(name));
-  if (named.mime !== UNKNOWN) return named;
+  const signatures = filetypeextension(head);
+  const sniff = (candidates: string[]): FileType | undefined =>
+    candidates.filter((extension) => signatures.includes(extension)).map(typeOf)[0];
 
-  const likely = LIKELY.find((extension) => sniffed.includes(extension));
-  if (likely) return typeOf(likely);
-  return head.includes(0) && !isUtf16(head) ? named : { ...named, mime: 'text/plain' };
+  if (formatOf(named.mime) === 'image') {
+    // Photos are often misnamed: a HEIC passed on as `.jpg`, a WebP saved as `.png`.
+    const sniffed = sniff(IMAGES);
+    return sniffed && sniffed.mime !== named.mime ? sniffed : named;
+  }
+  if (named.mime !== UNKNOWN) return named;
+  const binary = head.includes(0) && !isUtf16(head);
+  return sniff([...IMAGES, ...OTHERS]) ?? (binary ? named : { ...named, mime: 'text/plain' });
 }
 
 export function formatOf(mime: string): Format {

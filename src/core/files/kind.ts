@@ -14,5 +14,5 @@ export const fileKind = defineKind({
     thumbnailId: picture?.thumbnailId ?? null,
     sealed: receipt !== null,
   }),
-  attachmentIds: attachmentsOf,
+  attachmentIds: (file) => attachmentsOf(file),
 });

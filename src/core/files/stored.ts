@@ -3,7 +3,6 @@ import { z } from 'zod';
 /** An imported file: its untouched bytes, and what the importing device drew from them. */
 export const storedFileSchema = z.object({
   attachmentId: z.string(),
-  /** The one it is exported with. */
   extension: z.string(),
   mime: z.string(),
   size: z.int().nonnegative(),

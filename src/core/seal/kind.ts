@@ -1,9 +1,10 @@
-import { z } from 'zod';
 import { defineKind } from '../kinds/definition';
+import { signatureSchema } from './signature';
 
 export const signatureKind = defineKind({
   area: 'files',
-  schema: z.object({}),
+  unlisted: true,
+  schema: signatureSchema,
   text: () => '',
   preview: () => ({}),
   attachmentIds: () => [],

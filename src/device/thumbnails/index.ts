@@ -10,10 +10,10 @@ import {
   type EncodedImage,
   type Encoding,
   type Pictures,
-  type Size,
 } from '@/core/albums/pictures';
+import type { Size } from '@/core/drawing/points';
 import type { FileType } from '@/core/files/fileType';
-import type { PickedFile } from '../pickers/types';
+import type { PickedFile } from '../pickers.types';
 
 type NativeImage = Exclude<Parameters<typeof ImageManipulator.manipulate>[0], string> & Size;
 
@@ -46,13 +46,13 @@ async function encode(image: NativeImage, encoding: Encoding): Promise<EncodedIm
 }
 
 /** Rejects when this device cannot decode the image. */
-export function drawImage(file: PickedFile, type: FileType): Promise<Pictures> {
+export function drawImage(file: PickedFile, type: FileType, thumbnail = THUMBNAIL): Promise<Pictures> {
   const rendition = renditionFor(type);
   return borrow(ImageManipulator.manipulate(file.uri), async (context) =>
     borrow(await context.renderAsync(), async (image) => ({
       width: image.width,
       height: image.height,
-      thumbnail: await encode(image, THUMBNAIL),
+      thumbnail: await encode(image, thumbnail),
       rendition: rendition ? await encode(image, rendition) : undefined,
     })),
   );

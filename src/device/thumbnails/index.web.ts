@@ -8,8 +8,8 @@ import {
   renditionFor,
   type EncodedImage,
   type Encoding,
-  type Size,
 } from '@/core/albums/pictures';
+import type { Size } from '@/core/drawing/points';
 import type { FileType } from '@/core/files/fileType';
 import { decodeHeif } from './heif.web';
 import type * as Phone from './index';
@@ -46,14 +46,14 @@ async function decode(bytes: Uint8Array, type: FileType): Promise<ImageBitmap> {
   return type.mime === 'image/svg+xml' ? decodeSvg(blob) : createImageBitmap(blob);
 }
 
-export const drawImage: typeof Phone.drawImage = async (file, type) => {
+export const drawImage: typeof Phone.drawImage = async (file, type, thumbnail = THUMBNAIL) => {
   const bitmap = await decode(await file.read(0, file.size), type);
   const rendition = renditionFor(type);
   try {
     return {
       width: bitmap.width,
       height: bitmap.height,
-      thumbnail: await encode(bitmap, bitmap, THUMBNAIL),
+      thumbnail: await encode(bitmap, bitmap, thumbnail),
       rendition: rendition ? await encode(bitmap, bitmap, rendition) : undefined,
     };
   } finally {

@@ -1,6 +1,6 @@
-import type * as Phone from './index';
+import type * as Phone from './videoPlayer';
 
-export const Player: typeof Phone.Player = ({ url, label, audioOnly, onUnplayable }) => {
+export const VideoPlayer: typeof Phone.VideoPlayer = ({ url, label, audioOnly, onUnplayable }) => {
   const shared = {
     src: url,
     controls: true,
@@ -8,7 +8,7 @@ export const Player: typeof Phone.Player = ({ url, label, audioOnly, onUnplayabl
     'aria-label': label,
     onError: onUnplayable,
   };
-  if (audioOnly) return <audio {...shared} style={{ width: '100%', margin: 'auto' }} />;
+  if (audioOnly) return <audio {...shared} style={{ width: 'min(90%, 560px)', margin: 'auto' }} />;
   return (
     <video
       {...shared}

@@ -1,5 +1,5 @@
-import type * as Phone from './index';
-import type { PickedFile } from './types';
+import type * as Phone from './pickers';
+import type { PickedFile } from './pickers.types';
 
 export const hasCamera: typeof Phone.hasCamera = false;
 

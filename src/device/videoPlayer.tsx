@@ -3,7 +3,7 @@ import { VideoView, useVideoPlayer } from 'expo-video';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-export interface PlayerProps {
+interface VideoPlayerProps {
   url: string;
   label: string;
   audioOnly?: boolean;
@@ -12,7 +12,7 @@ export interface PlayerProps {
 }
 
 /** The system's own player with its controls, filling its parent. */
-export function Player({ url, label, onUnplayable }: PlayerProps): ReactElement {
+export function VideoPlayer({ url, label, onUnplayable }: VideoPlayerProps): ReactElement {
   const player = useVideoPlayer(url, (created) => {
     created.allowsExternalPlayback = false;
   });

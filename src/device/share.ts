@@ -1,8 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { safeFileName } from '@/core/files/names';
-import { workspace } from '../connection';
+import { extensionOf } from '@/core/files/names';
+import { safeFileName } from '@/core/media/names';
+import { workspace } from './connection';
 
 export interface SharedAs {
   name: string;
@@ -18,7 +19,7 @@ async function shareCopy({ name, mime }: SharedAs, write: (copy: File) => Promis
   if (folder.exists) folder.delete();
   folder.create();
   try {
-    const copy = new File(folder, safeFileName(name));
+    const copy = new File(folder, safeFileName(name, extensionOf(name)));
     await write(copy);
     await shareAsync(copy.uri, { mimeType: mime });
   } finally {

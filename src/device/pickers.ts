@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
-import type { PickedFile, Refusal, VisualKind } from './types';
+import type { PickedFile, Refusal, VisualKind } from './pickers.types';
 
 export type { PickedFile, Refusal, VisualKind };
 

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { Layer, Notice, Screen } from '@/components/ui';
+import { errorMessage } from '@/components/ui/feedback';
+import { workspace } from '@/device/connection';
+import type { PdfProps } from '@/device/pdf';
+import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
+import { useTheme } from '@/theme';
+import type { OpenFile } from '../files/openFile';
+import { SigningDesk } from './SigningDesk';
+
+interface SignScreenProps {
+  file: OpenFile;
+  pdf: PdfProps;
+  onClose(): void;
+}
+
+export function SignScreen({ file, pdf, onClose }: SignScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const signatures = useWorkspaceQuery(['signatures'], () => workspace.items.ofKind('signature'));
+  const pages = useWorkspaceQuery(
+    ['pdf-pages', file.attachmentId],
+    () => workspace.seal.pages(file.itemId, pdf.password),
+    // The stored bytes never change, so saving a signature need not parse them again.
+    { staleTime: 'static' },
+  );
+  const error = pages.error ?? signatures.error;
+
+  return (
+    <Layer label={t('seal.sign')} onClose={onClose}>
+      <Screen title={t('seal.sign')} back={onClose}>
+        {pages.data && signatures.data ? (
+          <SigningDesk
+            file={file}
+            pdf={pdf}
+            pages={pages.data}
+            signatures={signatures.data}
+            onSealed={onClose}
+          />
+        ) : (
+          <View className="w-full max-w-xl flex-1 justify-center self-center p-[18px]">
+            {error ? (
+              <Notice tone="danger" message={errorMessage(error)} />
+            ) : (
+              <ActivityIndicator aria-label={t('seal.sign')} color={colors.accent} />
+            )}
+          </View>
+        )}
+      </Screen>
+    </Layer>
+  );
+}
