@@ -37,6 +37,10 @@ export class Playback {
     }
   }
 
+  reads(urls: string[]): boolean {
+    return urls.some((url) => url === this.loaded?.url);
+  }
+
   /** Stops, and gives the URL back. It can play again. */
   unload(): void {
     this.unloads++;
