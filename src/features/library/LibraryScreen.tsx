@@ -7,7 +7,7 @@ import { ActionMenu, IconButton, Screen, useIsWide } from '@/components/ui';
 import type { Area } from '@/core/kinds/areas';
 import { AREA_UI } from '../areas/registry';
 import { useAreaCounts } from '../areas/useAreaCounts';
-import { GrantGate } from '../lock/grants';
+import { GrantGate } from '../lock/GrantGate';
 import { goHome, MAIN_AREAS } from '../navigation/places';
 import { useBackAction } from '../navigation/useBackAction';
 import { SearchField } from '../search/SearchField';

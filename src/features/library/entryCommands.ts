@@ -4,7 +4,7 @@ import type { Entry } from '@/core/library/types';
 import { workspace } from '@/device/connection';
 import { withGrants } from '../lock/grants';
 
-export type EntryRef = Pick<Entry, 'id' | 'protected'>;
+type EntryRef = Pick<Entry, 'id' | 'protected'>;
 
 /** Runs `work` on the entries' ids, once the password is given where it is needed. False when that is dismissed. */
 export async function withAccess(
@@ -27,8 +27,9 @@ export function attempt(entries: EntryRef[], work: (ids: string[]) => Promise<vo
   });
 }
 
+/** Restoring reveals nothing, so it asks for no password. */
 export function restoreEntries(entries: EntryRef[]): Promise<boolean> {
-  return attempt(entries, (ids) => workspace.trash.restore(ids));
+  return attempt([], () => workspace.trash.restore(entries.map((entry) => entry.id)));
 }
 
 export async function trashEntries(entries: EntryRef[]): Promise<boolean> {

@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
-import { clearFeedback } from '@/components/ui/feedback';
+import type { ReactNode } from 'react';
 import { FeedbackHost } from '@/components/ui/feedback/FeedbackHost';
 import { useTheme } from '@/theme';
+import { ImportStatus } from '../files/ImportStatus';
 import { FirstLaunchGate } from '../first-launch/FirstLaunchGate';
 import { AppLockGate } from '../lock/AppLockGate';
 import { RecorderBar } from '../recordings/RecorderBar';
@@ -10,7 +10,6 @@ import { Providers } from './Providers';
 
 function Screens(): ReactNode {
   const { colors, motion } = useTheme();
-  useEffect(() => clearFeedback, []);
   return (
     <Stack
       screenOptions={{
@@ -28,6 +27,7 @@ export function AppRoot(): ReactNode {
       <FirstLaunchGate>
         <AppLockGate>
           <Screens />
+          <ImportStatus />
           <RecorderBar />
         </AppLockGate>
       </FirstLaunchGate>
