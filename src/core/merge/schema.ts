@@ -15,7 +15,7 @@ const MAX_DATE = 8.64e15;
 
 export const idSchema = z.string().regex(ID_PATTERN);
 export const blobNameSchema = z.string().regex(BLOB_NAME);
-export const bytesSchema = z.custom<Uint8Array>((value) => value instanceof Uint8Array);
+const bytes = z.custom<Uint8Array>((value) => value instanceof Uint8Array && value.length > 0);
 const count = z
   .int()
   .nonnegative()
@@ -51,8 +51,8 @@ const content = z.discriminatedUnion('form', [
     form: z.literal('sealed'),
     vaultId: vaultSchema.shape.id,
     title: title.nullable(),
-    head: bytesSchema.refine(({ length }) => length > 0),
-    body: bytesSchema.refine(({ length }) => length > 0),
+    head: bytes,
+    body: bytes,
     blobs: z.array(blobNameSchema).max(MAX_ATTACHMENTS),
   }),
 ]);

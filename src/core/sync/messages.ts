@@ -1,21 +1,15 @@
 import { z } from 'zod';
 import { AppError } from '../errors';
 import { vaultSchema } from '../lock/vaults';
-import {
-  blobNameSchema,
-  bytesSchema,
-  idSchema,
-  MAX_ATTACHMENTS,
-  recordSchema,
-  vectorSchema,
-} from '../merge/schema';
+import { blobNameSchema, idSchema, MAX_ATTACHMENTS, vectorSchema } from '../merge/schema';
 
 export const PROTOCOL_VERSION = 1;
 export const MAX_NAME_LENGTH = 80;
 /** Of a manifest or a list of wanted ids. */
 export const PAGE_LENGTH = 2_000;
 export const MAX_RECORDS = 1_000_000;
-export const MAX_LIST_LENGTH = 65_536;
+/** One for each value of an id's first byte. */
+export const BUCKETS = 256;
 export const CHUNK_BYTES = 1 << 20;
 const MAX_VAULTS = 1_000;
 
@@ -39,18 +33,19 @@ export const messageSchema = z.discriminatedUnion('type', [
     name: z.string().max(MAX_NAME_LENGTH),
     port: size.max(65_535),
   }),
-  z.object({ type: z.literal('digest'), buckets: bytesSchema }),
+  z.object({ type: z.literal('digest'), buckets: z.array(z.string().max(32)).length(BUCKETS) }),
   z.object({ type: z.literal('manifest'), items: z.array(manifestEntry).max(PAGE_LENGTH) }),
   z.object({ type: z.literal('want'), ids: z.array(idSchema).max(PAGE_LENGTH) }),
   z.object({ type: z.literal('offer'), weight: size, vaults: z.array(vaultSchema).max(MAX_VAULTS) }),
   z.object({
     type: z.literal('item'),
-    item: recordSchema,
+    /** A record. The `head` and `body` of sealed content follow as two chunks. */
+    item: z.custom<{ content?: { form: unknown } | null }>((item) => item instanceof Object),
     blobs: z.array(blobNameSchema).max(MAX_ATTACHMENTS),
     /** Null for a blob that the sender has lost. */
     sizes: z.array(size.nullable()).max(MAX_ATTACHMENTS),
   }),
-  z.object({ type: z.literal('need'), blobs: z.array(blobNameSchema) }),
+  z.object({ type: z.literal('need'), blobs: z.array(blobNameSchema).max(PAGE_LENGTH) }),
   z.object({ type: z.literal('written'), ids: z.array(idSchema), skipped: z.array(skipSchema) }),
   /** Closes a series of the messages above. */
   z.object({ type: z.literal('end') }),

@@ -37,8 +37,10 @@ export function createSyncService(device: Device): Service<SyncApi> {
     return ifStarted((started) => started.refresh());
   }
 
+  // At launch, so that copied data takes its new identity before it is edited.
+  void Promise.allSettled([station()]);
+
   return {
-    open: async () => void (await Promise.allSettled([station()])),
     openWhileLocked: ['setAway', 'withdrawCode'],
     connect(session) {
       void setPresent(session, true);

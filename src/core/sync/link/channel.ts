@@ -1,27 +1,21 @@
-import { decode, encode } from '@msgpack/msgpack';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { AppError, toAppError } from '../../errors';
-import {
-  MAX_LIST_LENGTH,
-  messageSchema,
-  stopCause,
-  stopMessage,
-  type Message,
-  type MessageOf,
-} from '../messages';
+import { messageSchema, stopCause, stopMessage, type Message, type MessageOf } from '../messages';
 import { TAG_BYTES, type CipherPair } from './cipher';
 import { ByteReader, join, viewOf } from './reader';
 import { MAX_FRAME_BYTES, type Wire } from './wire';
 
-export const MAX_MESSAGE_BYTES = 128 << 20;
+/** The largest payload fits, however it is escaped. */
+export const MAX_MESSAGE_BYTES = 64 << 20;
 const MAX_PLAIN_BYTES = MAX_FRAME_BYTES - TAG_BYTES;
 const HEADER_BYTES = 4;
 /** Set in the header of raw bytes; the other 31 bits are the length. */
 const CHUNK_FLAG = 0x8000_0000;
 const FAREWELL_MS = 2_000;
 
-/** Messages and blob chunks, as one encrypted stream. An empty frame only says that the sender is alive. */
+/** JSON messages and chunks of bytes, as one encrypted stream. An empty frame only says that the sender is alive. */
 export class Channel {
-  /** The size of all messages received so far. */
+  /** The size of everything received so far. */
   receivedBytes = 0;
   private readonly input = new ByteReader(async () =>
     this.ciphers.receiving.decrypt(await this.wire.read(MAX_FRAME_BYTES)),
@@ -42,9 +36,14 @@ export class Channel {
 
   /** Holds a message back until the next send, so that small ones share frames. Returns its size. */
   queue(message: Message): number {
-    const body = encode(message, { ignoreUndefined: true });
+    const body = utf8ToBytes(JSON.stringify(message));
     this.queued.push(header(body.length), body);
     return body.length;
+  }
+
+  queueChunk(chunk: Uint8Array): number {
+    this.queued.push(header(CHUNK_FLAG + chunk.length), chunk);
+    return chunk.length;
   }
 
   send(message: Message): Promise<void> {
@@ -113,8 +112,8 @@ export class Channel {
     const length = head % CHUNK_FLAG;
     if (length > MAX_MESSAGE_BYTES) throw new AppError('sync.badMessage');
     const body = await this.input.read(length);
-    if (head >= CHUNK_FLAG) return body;
     this.receivedBytes += length;
+    if (head >= CHUNK_FLAG) return body;
     const message = parse(body);
     if (message.type !== 'stop') return message;
     const cause = stopCause(message);
@@ -131,8 +130,7 @@ function header(value: number): Uint8Array {
 
 function parse(body: Uint8Array): Message {
   try {
-    // The decoder allocates an array at its announced length, which must not exceed what could follow.
-    return messageSchema.parse(decode(body, { maxArrayLength: Math.min(body.length, MAX_LIST_LENGTH) }));
+    return messageSchema.parse(JSON.parse(new TextDecoder().decode(body)));
   } catch {
     throw new AppError('sync.badMessage');
   }

@@ -3,7 +3,8 @@ import type { BlobWriter } from '../../media/blobs';
 import { blobsNeeded, mergeRecords } from '../../merge/merge';
 import type { Stop } from '../../ports';
 import type { StoredRecord } from '../../records/types';
-import { CHUNK_BYTES, type MessageOf, type Skip } from '../messages';
+import { CHUNK_BYTES, type Skip } from '../messages';
+import type { OfferedItem } from './items';
 import { RECORD_WEIGHT } from './tally';
 import { sendPages, type Turn } from './turn';
 
@@ -27,7 +28,7 @@ export class Delivery {
 
   constructor(
     private readonly turn: Turn,
-    private readonly batch: MessageOf<'item'>[],
+    private readonly batch: OfferedItem[],
   ) {}
 
   /** Returns how many records were written. */
@@ -57,14 +58,13 @@ export class Delivery {
   private async plan(): Promise<void> {
     const { records, blobs: store, ports } = this.turn.device;
     let room = (await ports.files.freeBytes()) - RESERVE_BYTES;
-    for (const { item: record, blobs: offered, sizes } of this.batch) {
+    for (const { record, sizes } of this.batch) {
       const blobs = blobsNeeded(records, record);
       const missing = new Map<string, number>();
       const parcel: Parcel = { record, blobs };
-      const sizeOf = new Map(offered.map((name, index) => [name, sizes[index]]));
       for (const name of blobs) {
         this.pins.push(store.pin(name));
-        const size = sizeOf.get(name);
+        const size = sizes.get(name);
         if (this.awaited.has(name)) continue;
         if ((await store.size(name)) !== null) this.held.add(name);
         else if (typeof size === 'number') missing.set(name, size);

@@ -1,12 +1,9 @@
-import { equalBytes } from '@noble/curves/utils.js';
-import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Ports } from '../../ports';
 import type { Vector } from '../../records/types';
 import { revOf } from '../../records/versions';
-import type { ManifestEntry } from '../messages';
+import { BUCKETS, type ManifestEntry } from '../messages';
 
-/** One for each value of an id's first byte. */
-const BUCKETS = 256;
 const HASH_BYTES = 16;
 const SCAN_ROWS = 2_000;
 
@@ -14,20 +11,20 @@ const VECTOR = "json_extract(versions, '$.vector') AS vector";
 
 /** Which versions this device holds. Hashes of buckets narrow the manifest to where two devices differ. */
 export class Inventory {
-  private cached: { changes: number; digest: Uint8Array } | null = null;
+  private cached: { changes: number; digest: string[] } | null = null;
 
   constructor(private readonly ports: Ports) {}
 
-  async digest(): Promise<Uint8Array> {
+  async digest(): Promise<string[]> {
     const changes = this.ports.database.get<{ n: number }>('SELECT total_changes() AS n')?.n ?? 0;
     if (this.cached?.changes !== changes) this.cached = { changes, digest: await this.scan() };
     return this.cached.digest;
   }
 
   /** This device's entries, for each bucket in which the two digests differ. */
-  *differences(own: Uint8Array, other: Uint8Array): Generator<ManifestEntry[]> {
+  *differences(own: string[], other: string[]): Generator<ManifestEntry[]> {
     for (let bucket = 0; bucket < BUCKETS; bucket++) {
-      if (equalBytes(hashIn(own, bucket), hashIn(other, bucket))) continue;
+      if (own[bucket] === other[bucket]) continue;
       const prefix = bucket.toString(16).padStart(2, '0');
       const rows = this.ports.database.all<Omit<ManifestEntry, 'rev' | 'vector'> & { vector: string }>(
         `SELECT id, updated_at AS updatedAt, deleted_at AS deletedAt, ${VECTOR} FROM records WHERE id > ? AND id < ?`,
@@ -48,7 +45,7 @@ export class Inventory {
     return row ? (JSON.parse(row.vector) as Vector) : {};
   }
 
-  private async scan(): Promise<Uint8Array> {
+  private async scan(): Promise<string[]> {
     const { database, crypto, scheduler } = this.ports;
     const buckets = Array.from({ length: BUCKETS }, (): string[] => []);
     for (let after: number | undefined = 0; after !== undefined;) {
@@ -63,17 +60,11 @@ export class Inventory {
       after = rows[SCAN_ROWS - 1]?.seq;
       await scheduler.breathe();
     }
-    const digest = new Uint8Array(BUCKETS * HASH_BYTES);
-    buckets.forEach((lines, bucket) => {
-      if (lines.length === 0) return;
+    return buckets.map((lines) => {
+      if (lines.length === 0) return '';
       const hasher = crypto.createSha256();
       hasher.update(utf8ToBytes(lines.sort().join('\n')));
-      digest.set(hasher.digest().subarray(0, HASH_BYTES), bucket * HASH_BYTES);
+      return bytesToHex(hasher.digest().subarray(0, HASH_BYTES));
     });
-    return digest;
   }
-}
-
-function hashIn(digest: Uint8Array, bucket: number): Uint8Array {
-  return digest.subarray(bucket * HASH_BYTES, (bucket + 1) * HASH_BYTES);
 }

@@ -1,8 +1,8 @@
 import { AppError } from '../../errors';
 import { covers } from '../../merge/order';
 import { MAX_MESSAGE_BYTES } from '../link/channel';
-import { MAX_LIST_LENGTH, type MessageOf } from '../messages';
 import { Delivery } from './delivery';
+import { readItem, type OfferedItem } from './items';
 import { assertCount, receiveSeries, sendPages, type Turn } from './turn';
 
 /** Takes what the other device has and this one lacks. Returns how many records were written. */
@@ -35,14 +35,15 @@ async function receiveManifest({ device, channel, inventory }: Turn): Promise<Se
   return wanted;
 }
 
-async function receiveBatch({ device, channel }: Turn, wanted: Set<string>): Promise<MessageOf<'item'>[]> {
-  const batch: MessageOf<'item'>[] = [];
+async function receiveBatch({ device, channel }: Turn, wanted: Set<string>): Promise<OfferedItem[]> {
+  const batch: OfferedItem[] = [];
   const start = channel.receivedBytes;
   for await (const message of receiveSeries(channel, 'item')) {
-    const { id, content } = message.item;
+    const item = await readItem(channel, message);
+    const { id, content } = item.record;
     const lacksVault = content?.form === 'sealed' && !device.vaults.get(content.vaultId);
     if (!wanted.delete(id) || lacksVault) throw new AppError('sync.badMessage');
-    assertCount(batch.push(message), MAX_LIST_LENGTH);
+    batch.push(item);
     assertCount(channel.receivedBytes - start, 2 * MAX_MESSAGE_BYTES);
     await device.ports.scheduler.breathe();
   }

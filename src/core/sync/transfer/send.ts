@@ -5,6 +5,7 @@ import { blobsOf } from '../../records/rows';
 import type { RecordMeta, StoredRecord } from '../../records/types';
 import { isProtected } from '../../records/versions';
 import { CHUNK_BYTES } from '../messages';
+import { queueItem } from './items';
 import { RECORD_WEIGHT } from './tally';
 import { assertCount, receiveSeries, sendPages, type Turn } from './turn';
 
@@ -75,12 +76,7 @@ async function sendBatch(turn: Turn, waiting: Wanted[]): Promise<number> {
       const blobs = blobsOf(item.content);
       for (const name of blobs) pins.push(device.blobs.pin(name));
       for (const name of blobs) sizes.set(name, await device.blobs.size(name));
-      bytes += channel.queue({
-        type: 'item',
-        item,
-        blobs,
-        sizes: blobs.map((name) => sizes.get(name) ?? null),
-      });
+      bytes += queueItem(channel, { record: item, sizes });
       count++;
     }
     if (count === 0) return 0;

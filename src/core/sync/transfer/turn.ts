@@ -29,7 +29,7 @@ export async function* receiveSeries<Type extends Exclude<Message['type'], 'end'
   type: Type,
 ): AsyncGenerator<MessageOf<Type>> {
   for (;;) {
-    const message: Message = await channel.receive(type, 'end');
+    const message: Message = await channel.receive<Type | 'end'>(type, 'end');
     if (message.type === 'end') return;
     yield message as MessageOf<Type>;
   }

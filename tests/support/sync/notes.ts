@@ -1,0 +1,40 @@
+import type { Workspace } from '@/core/workspace/types';
+
+export function notePayload(text: string, attachmentIds: string[] = []) {
+  return {
+    doc: { type: 'doc', content: [{ type: 'paragraph', content: [{ type: 'text', text }] }] },
+    attachments: attachmentIds.map((id) => ({ id, kind: 'image' as const })),
+  };
+}
+
+export function addNote(workspace: Workspace, title: string, text = title, folderId: string | null = null) {
+  return workspace.items.create({ kind: 'note', folderId, title, payload: notePayload(text) });
+}
+
+export async function editNote(workspace: Workspace, id: string, text: string) {
+  const { title, version } = await workspace.items.get(id, 'note');
+  await workspace.items.save(id, version, { title, payload: notePayload(text) });
+  await workspace.items.close(id);
+}
+
+export function textIn(payload: unknown) {
+  return /"text":"(.*?)"/.exec(JSON.stringify(payload))?.[1];
+}
+
+/** The texts of all live notes that can be read, sorted. */
+export async function noteTexts(workspace: Workspace) {
+  return (await workspace.items.ofKind('note')).map(({ payload }) => textIn(payload)).sort();
+}
+
+export async function shownCode({ sync }: Workspace) {
+  await sync.offerCode();
+  const { offer, addresses } = await sync.status();
+  if (offer?.state !== 'open') throw new Error('No code is shown');
+  return { code: offer.code, address: addresses[0]! };
+}
+
+export async function pair(showing: Workspace, typing: Workspace) {
+  const { code, address } = await shownCode(showing);
+  await typing.sync.pair(code, address);
+  await showing.sync.withdrawCode();
+}
