@@ -4,7 +4,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
   test: {
-    include: ['{src,desktop}/**/*.test.ts', 'tests/{core,platform}/**/*.test.ts'],
+    include: ['{src,desktop}/**/*.test.ts', 'tests/**/*.test.ts'],
+    exclude: ['**/*.phone.test.ts'],
     testTimeout: 120_000,
   },
 });

@@ -65,7 +65,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const mediaHost = createMediaHost(origin);
   const core = await options.openCore(mediaHost);
   const sockets = new WebSocketServer({ noServer: true });
-  const windows = new Set<Promise<void>>();
+  let windowCount = 0;
   const openWindow = (): void => options.openWindow(access.oneTimeUrl());
 
   async function respond(request: http.IncomingMessage, response: http.ServerResponse): Promise<void> {
@@ -95,12 +95,8 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     if (request.url !== RPC_PATH)
       return pages.upgrade ? pages.upgrade(request, socket, head) : socket.destroy();
     sockets.handleUpgrade(request, socket, head, (webSocket) => {
-      const window = serveWindow(webSocket, core).finally(() => {
-        windows.delete(window);
-        options.onWindowCount(windows.size);
-      });
-      windows.add(window);
-      options.onWindowCount(windows.size);
+      options.onWindowCount(++windowCount);
+      void serveWindow(webSocket, core).finally(() => options.onWindowCount(--windowCount));
     });
   });
 
@@ -111,7 +107,6 @@ export async function startServer(options: ServerOptions): Promise<Server> {
       server.close();
       server.closeAllConnections();
       sockets.clients.forEach((socket) => socket.terminate());
-      await Promise.allSettled(windows);
       await core.close();
     },
   };

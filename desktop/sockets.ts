@@ -7,15 +7,8 @@ import { callWorkspace } from '@/platform/shared/workspaceProxy';
 /** Gives one window its own connection to the core. Settles once the window has gone and its work is done. */
 export async function serveWindow(socket: WebSocket, core: Core): Promise<void> {
   const connection = core.connect();
-  const underWay = new Set<Promise<unknown>>();
-
-  function call(topic: string, method: string, args: Record<number, unknown>): Promise<unknown> {
-    const result = callWorkspace(connection.workspace, topic, method, Object.assign([], args));
-    const settled: Promise<unknown> = Promise.allSettled([result]).then(() => underWay.delete(settled));
-    underWay.add(settled);
-    return result;
-  }
-
+  const call: CoreFunctions['call'] = (topic, method, args) =>
+    callWorkspace(connection.workspace, topic, method, Object.assign([], args));
   const window = createBirpc<WindowFunctions, CoreFunctions>(
     { call },
     {
@@ -31,9 +24,8 @@ export async function serveWindow(socket: WebSocket, core: Core): Promise<void> 
   socket.on('error', () => socket.terminate());
 
   await new Promise((resolve) => socket.once('close', resolve));
-  // A closing window's last save arrives just before its socket ends, and needs the window's grants.
+  // A closing window's last save arrives with the end of its socket, and must start while its grants hold.
   await new Promise((resolve) => setImmediate(resolve));
-  await Promise.all(underWay);
   unsubscribe();
   await connection.close();
 }
