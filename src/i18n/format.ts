@@ -27,9 +27,9 @@ function parseNumber(text: string, groupMark: string): number {
     .replace(/\u066b/g, '.');
   // Keypads offer the system's decimal mark, which need not be the app's. So either mark is a decimal point,
   // unless it stands exactly where this locale groups thousands.
-  const isGrouped = new RegExp(`^-?[1-9]\\d{0,2}([${groupMark}]\\d{3})+([^\\d${groupMark}]\\d*)?$`).test(
-    typed,
-  );
+  const isGrouped = new RegExp(
+    `^-?[1-9]\\d{0,2}([${groupMark}]\\d{2})*([${groupMark}]\\d{3})+([^\\d${groupMark}]\\d*)?$`,
+  ).test(typed);
   const plain = (isGrouped ? typed.split(groupMark).join('') : typed).replace(',', '.');
   return /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }

@@ -1,6 +1,4 @@
-import type { Script } from '@/theme/typefaces/scripts';
-
-interface LanguageInfo {
+interface LanguageInfo<Script = string> {
   /** In the language itself. */
   name: string;
   script: Script;
@@ -30,10 +28,10 @@ const languages = {
   ja: { name: '日本語', script: 'cjk', load: () => import('./locales/ja.json') },
   ko: { name: '한국어', script: 'cjk', load: () => import('./locales/ko.json') },
   'zh-Hans': { name: '简体中文', script: 'cjk', load: () => import('./locales/zh-Hans.json') },
-} satisfies Record<string, LanguageInfo>;
+} as const satisfies Record<string, LanguageInfo>;
 
 export type Language = keyof typeof languages;
-export const LANGUAGES: Record<Language, LanguageInfo> = languages;
+export const LANGUAGES: Record<Language, LanguageInfo<(typeof languages)[Language]['script']>> = languages;
 export const LANGUAGE_CODES = Object.keys(languages) as Language[];
 
 export function isRightToLeft(language: Language): boolean {

@@ -8,7 +8,7 @@ type LocalFormat = Format & { isRtl: boolean };
 // Intl's formatters are slow to make, and every card in a list asks for them.
 const formats = new Map<string, LocalFormat>();
 
-function formatFor(language: string): LocalFormat {
+export function formatFor(language: string): LocalFormat {
   const format = formats.get(language) ?? {
     ...createFormat(formatLocale(language, deviceLanguages())),
     isRtl: isRightToLeft(matchLanguage([language])),

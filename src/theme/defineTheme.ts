@@ -55,15 +55,17 @@ function deriveColors(palette: Palette, isDark: boolean): ThemeColors {
 function deriveContent(
   colors: ThemeColors,
   isDark: boolean,
-  chosen: ThemeRecipe['content'] = {},
+  { content: chosen = {}, areaSurfaces = [] }: ThemeRecipe,
 ): ContentColors {
   const { card, raised, ground, groundEnd, text, textSoft, outline, accent, onAccent, danger, hairline } =
     colors;
+  const wash = (share: number): string => mix(card, text, share);
+  const embed = chosen.note?.embed ?? wash(0.05);
+  const board = mix(card, ground, 0.6);
   const paper = chosen.canvas?.paper ?? (isDark ? card : raised);
   const inks = Object.entries({ ...(isDark ? LUMINOUS_INKS : EXPORT_CANVAS.inks), ink: text }).map(
-    ([role, ink]) => [role, legible(ink, text, [paper, card, raised], GRAPHIC_CONTRAST)],
+    ([role, ink]) => [role, legible(ink, text, [paper, card, raised, board], GRAPHIC_CONTRAST)],
   );
-  const wash = (share: number): string => mix(card, text, share);
   return {
     note: {
       page: card,
@@ -71,12 +73,17 @@ function deriveContent(
       checkbox: accent,
       tick: onAccent,
       done: textSoft,
-      embed: wash(0.05),
+      embed,
       ...chosen.note,
     },
     waveform: {
       played: accent,
-      unplayed: legible(wash(0.3), text, [card, raised, ground, groundEnd], GRAPHIC_CONTRAST),
+      unplayed: legible(
+        wash(0.3),
+        text,
+        [card, raised, ground, groundEnd, embed, colors.selected, ...areaSurfaces],
+        GRAPHIC_CONTRAST,
+      ),
       playhead: text,
       trimHandle: accent,
       trimmed: translucent(card, 0.72),
@@ -85,7 +92,7 @@ function deriveContent(
     meter: { track: wash(0.12), level: accent, peak: danger, ...chosen.meter },
     steps: { off: card, offBeat: wash(0.1), on: accent, onMark: onAccent, playhead: text, ...chosen.steps },
     canvas: { paper, inks: Object.fromEntries(inks), ...chosen.canvas },
-    board: { ground: mix(card, ground, 0.6), handle: accent, ...chosen.board },
+    board: { ground: board, handle: accent, ...chosen.board },
     table: {
       cell: card,
       header: wash(0.06),
@@ -106,7 +113,8 @@ function deriveContent(
 }
 
 /** Derives every state, content and area colour from the dozen that a theme chooses. */
-export function defineTheme({ palette, areaTints, areaSurfaces, content, ...material }: ThemeRecipe): Theme {
+export function defineTheme(recipe: ThemeRecipe): Theme {
+  const { palette, areaTints, areaSurfaces, ...material } = recipe;
   const isDark = material.scheme === 'dark';
   const colors = deriveColors(palette, isDark);
   const areas = AREAS.map((area, index) => {
@@ -123,7 +131,7 @@ export function defineTheme({ palette, areaTints, areaSurfaces, content, ...mate
   return {
     ...material,
     colors,
-    content: deriveContent(colors, isDark, content),
+    content: deriveContent(colors, isDark, recipe),
     areas: Object.fromEntries(areas),
   };
 }

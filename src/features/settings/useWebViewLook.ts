@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { reportError } from '@/components/ui/feedback';
 import { assetBase64 } from '@/device/assetBytes';
 import { useLook } from '@/theme/look';
 import type { TypefaceId } from '@/theme/typefaces/catalogue';
@@ -28,12 +28,14 @@ export function useWebViewLook(): { themeCss: string; fontCss: string | undefine
     [typeface, script],
   );
 
-  const { data: fontCss } = useQuery({
-    queryKey: ['fontRules', faces],
-    queryFn: () => fontRules(faces),
-    staleTime: Infinity,
-    networkMode: 'always',
-  });
+  const [fontCss, setFontCss] = useState<string>();
+  useEffect(() => {
+    let isCurrent = true;
+    fontRules(faces).then((rules) => isCurrent && setFontCss(rules), reportError);
+    return () => {
+      isCurrent = false;
+    };
+  }, [faces]);
 
   const themeCss = useMemo(() => {
     const { scale, leading } = metricsOf(typeface);
