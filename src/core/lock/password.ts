@@ -40,22 +40,20 @@ export class Password {
   }
 
   /**
-   * The keys that a credential opens: this device's and, of the `foreign` vaults, those that it is the
-   * password of. Such a vault is adopted, so that this device's password opens it from then on.
+   * The keys that a credential opens: this device's, or those of a `wanted` vault from elsewhere.
+   * That vault is then adopted, and only this device's password opens it here from then on.
    */
-  open(credential: Credential, foreign: Vault[] = []): Promise<Keys> {
+  open(credential: Credential, wanted?: string | null): Promise<Keys> {
     return this.inTurn(async () => {
       if ('biometricKey' in credential) return this.openWithBiometrics(credential.biometricKey);
       const seconds = Math.ceil(this.waitMs() / 1000);
       if (seconds > 0) throw new AppError('lock.wait', { seconds });
       // Counted first, so that killing the app during the check earns no extra try.
       this.failures.set({ count: (this.failures.get().count % TRIES) + 1, at: this.ports.clock.now() });
-      const keys = await this.openWithPassword(credential.password, foreign);
+      const keys = await this.openWithPassword(credential.password, wanted);
       if (keys.size === 0) throw new AppError('lock.wrongPassword');
       // This device's password must not buy more guesses at another's.
-      if (foreign.every(({ id }) => keys.has(id)) || !keys.has(this.vaults.ownId.get() ?? '')) {
-        this.failures.set({ count: 0, at: 0 });
-      }
+      if (!wanted || keys.has(wanted)) this.failures.set({ count: 0, at: 0 });
       return keys;
     });
   }
@@ -103,17 +101,13 @@ export class Password {
     return this.vaults.keysFrom(ownId, privateKey);
   }
 
-  private async openWithPassword(password: string, foreign: Vault[]): Promise<Keys> {
+  private async openWithPassword(password: string, wanted?: string | null): Promise<Keys> {
     const keys: Keys = new Map();
     const own = this.vaults.own();
-    const adopted = new Set(own && this.vaults.adoptedUnder(own.id));
-    for (const vault of [
-      ...(own ? [own] : []),
-      ...foreign.filter(({ id }) => id !== own?.id && !adopted.has(id)),
-    ]) {
-      if (keys.has(vault.id)) continue;
-      const { wrappingKey } = await this.derive(password, vault);
-      const privateKey = this.unwrap(wrappingKey, vault.wrappedKey);
+    const openers = wanted ? this.vaults.openersOf(wanted) : [];
+    const foreign = openers.some(({ id }) => id === own?.id) ? [] : openers;
+    for (const vault of [...(own ? [own] : []), ...foreign]) {
+      const privateKey = this.unwrap((await this.derive(password, vault)).wrappingKey, vault.wrappedKey);
       if (!privateKey) continue;
       if (vault !== own)
         this.vaults.adopt(vault.id, privateKey, this.vaults.own() ?? (await this.create(password)));

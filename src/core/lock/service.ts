@@ -95,8 +95,7 @@ export function createLockApi(window: AppWindow): LockApi {
     async grant(id, credential) {
       const row = records.row(id);
       if (!row) throw new AppError('core.gone');
-      const vault = vaults.get(row.vault_id);
-      const keys = await password.open(credential, vault ? [vault] : []);
+      const keys = await password.open(credential, row.vault_id);
       if (row.head && !keys.has(row.vault_id ?? '')) throw new AppError('lock.otherPassword');
       if (access.appLocked) throw new AppError('lock.appLocked');
       const gate = access.gateOf(row);

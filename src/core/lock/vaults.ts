@@ -75,10 +75,13 @@ export class Vaults {
     );
   }
 
-  adoptedUnder(id: string): string[] {
-    return this.adoptions()
-      .filter(({ underId }) => underId === id)
-      .map(({ vaultId }) => vaultId);
+  /** The vault, and those that hold its key: the password of any of them opens it. */
+  openersOf(id: string): Vault[] {
+    const ids = new Set([id]);
+    const adoptions = this.adoptions();
+    for (const each of ids)
+      for (const { vaultId, underId } of adoptions) if (vaultId === each) ids.add(underId);
+    return [...ids].flatMap((each) => this.get(each) ?? []);
   }
 
   addAdoption({ vaultId, underId, sealedKey }: Adoption): void {

@@ -28,7 +28,8 @@ export class Publications {
       async *stream(start, end) {
         check();
         for await (const piece of media.stream(start, end)) {
-          check();
+          // A backup belongs to no item, and once begun it finishes under the app lock.
+          if (itemId !== null) check();
           yield piece;
         }
       },

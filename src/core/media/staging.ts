@@ -88,7 +88,9 @@ export async function unstage({ device, holds, writers }: AppWindow, id: string)
   const hold = holds.find(null, id);
   if (hold) holds.drop(hold);
   device.ports.database.run('DELETE FROM uploads WHERE id = ?', [id]);
-  await device.blobs.collect();
+  // A restore drops thousands of holds on blobs that records now name.
+  const named = 'SELECT 1 FROM record_blobs WHERE blob = ? LIMIT 1';
+  if (!device.ports.database.get(named, [hold?.attachment.blob ?? ''])) await device.blobs.collect();
 }
 
 /** Stages what a kill left of an upload. Null when nothing is left, or its key is not at hand. */

@@ -24,24 +24,35 @@ export async function* piecesOf(
   }
 }
 
-/** Stages a source as an attachment. `onProgress` may throw to cancel. */
-export async function uploadAttachment(
+/** Stages bytes as an attachment. `onPiece` may throw to cancel. */
+export async function uploadPieces(
   media: MediaApi,
-  source: ByteSource,
-  upload: Destination & { extension: string },
-  onProgress?: (done: number, total: number) => void,
+  pieces: AsyncIterable<Uint8Array>,
+  upload: Parameters<MediaApi['begin']>[0],
+  onPiece: (length: number) => void,
 ): Promise<AttachmentInfo> {
-  const id = await media.begin({ ...upload, size: source.size });
+  const id = await media.begin(upload);
   try {
-    let done = 0;
-    for await (const piece of piecesOf(source)) {
+    for await (const piece of pieces) {
       await media.append(id, piece);
-      done += piece.length;
-      onProgress?.(done, source.size);
+      onPiece(piece.length);
     }
     return await media.finish(id);
   } catch (error) {
     await media.abort(id);
     throw error;
   }
+}
+
+export function uploadAttachment(
+  media: MediaApi,
+  source: ByteSource,
+  upload: Destination & { extension: string },
+  onProgress?: (done: number, total: number) => void,
+): Promise<AttachmentInfo> {
+  let done = 0;
+  const { size } = source;
+  return uploadPieces(media, piecesOf(source), { ...upload, size }, (length) =>
+    onProgress?.((done += length), size),
+  );
 }

@@ -1,4 +1,5 @@
 import { createAudioService } from '../audio/service';
+import { BACKUP_METHODS_OPEN_WHILE_LOCKED, createBackupApi } from '../backup/service';
 import { toAppError } from '../errors';
 import { Pending } from '../jobs/pending';
 import { createBrowsing } from '../library/browse';
@@ -29,6 +30,7 @@ function createTopics(device: LocalDevice): Topics {
     trash: { connect: createTrashApi },
     media: { connect: createMediaApi, openWhileLocked: MEDIA_METHODS_OPEN_WHILE_LOCKED },
     lock: { connect: createLockApi, openWhileLocked: LOCK_METHODS_OPEN_WHILE_LOCKED },
+    backup: { connect: createBackupApi, openWhileLocked: BACKUP_METHODS_OPEN_WHILE_LOCKED },
     jobs: { connect: ({ jobs }) => ({ cancel: async (jobId) => jobs.cancel(jobId) }) },
     settings: createSettingsService(device),
     audio: createAudioService(device),

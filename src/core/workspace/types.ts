@@ -3,6 +3,7 @@ import type { MusicApi } from '../music/types';
 import type { SealApi } from '../seal/types';
 import type { SyncApi } from '../sync/types';
 import type { ItemsApi, LibraryApi, TrashApi } from '../library/types';
+import type { BackupApi } from '../backup/types';
 import type { LockApi } from '../lock/types';
 import type { MediaApi } from '../media/types';
 import type { SettingsApi } from '../settings/types';
@@ -15,6 +16,7 @@ export interface Workspace {
   trash: TrashApi;
   media: MediaApi;
   lock: LockApi;
+  backup: BackupApi;
   settings: SettingsApi;
   audio: AudioApi;
   music: MusicApi;

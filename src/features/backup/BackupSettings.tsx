@@ -1,0 +1,101 @@
+import { ArchiveRestore, Save } from 'lucide-react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ListRow, Notice, ProgressBar } from '@/components/ui';
+import { confirm, errorMessage } from '@/components/ui/feedback';
+import { restoreBackup } from '@/core/backup/restore';
+import { AppError, hasCode } from '@/core/errors';
+import { workspace } from '@/device/connection';
+import { holdClose } from '@/device/lifecycle';
+import { pickFiles } from '@/device/pickers';
+import { shareUrl } from '@/device/share';
+import { followJob } from '@/hooks/useJob';
+import { useFormat } from '@/i18n/useFormat';
+
+type Task = 'export' | 'restore';
+type Outcome = { tone: 'success' | 'danger'; message: string };
+
+export function BackupSettings(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [running, setRunning] = useState<{ task: Task; progress: number } | null>(null);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const cancelled = useRef(false);
+
+  async function save(): Promise<void> {
+    const show = (progress: number): void => setRunning({ task: 'export', progress });
+    show(0);
+    const url = await followJob((jobId) => workspace.backup.export(jobId), show);
+    await shareUrl(url, {
+      name: `Creative Notes ${new Date().toLocaleDateString('sv')}.zip`,
+      mime: 'application/zip',
+    });
+  }
+
+  async function restore(): Promise<void> {
+    const [file] = await pickFiles();
+    if (!file) return;
+    cancelled.current = false;
+    const allowClose = holdClose();
+    const { restored, conflicts } = await restoreBackup(workspace, file, {
+      shouldRevive: (count) =>
+        confirm({
+          title: t('backup.restore'),
+          message: t('backup.deletedSince', { number: format.number(count) }),
+          confirmLabel: t('backup.bringBack'),
+        }),
+      onProgress(done, total) {
+        if (cancelled.current) throw new AppError('core.cancelled');
+        setRunning({ task: 'restore', progress: done / total });
+      },
+    }).finally(() => {
+      allowClose();
+      file.discard();
+    });
+    setOutcome({
+      tone: 'success',
+      message: t('backup.restored', {
+        restored: format.number(restored),
+        conflicts: format.number(conflicts),
+      }),
+    });
+  }
+
+  function run(task: () => Promise<void>): void {
+    setOutcome(null);
+    task()
+      .catch(
+        (error: unknown) =>
+          hasCode(error, 'core.cancelled') || setOutcome({ tone: 'danger', message: errorMessage(error) }),
+      )
+      .finally(() => setRunning(null));
+  }
+
+  if (running) {
+    return (
+      <>
+        <ProgressBar label={t(`backup.${running.task}`)} value={running.progress} />
+        {running.task === 'restore' && (
+          <Button variant="quiet" label={t('common.cancel')} onPress={() => (cancelled.current = true)} />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <ListRow
+        icon={Save}
+        label={t('backup.export')}
+        detail={t('backup.exportHint')}
+        onPress={() => run(save)}
+      />
+      <ListRow
+        icon={ArchiveRestore}
+        label={t('backup.restore')}
+        detail={t('backup.restoreHint')}
+        onPress={() => run(restore)}
+      />
+      {outcome && <Notice {...outcome} />}
+    </>
+  );
+}
