@@ -44,7 +44,12 @@ export function AlbumViewer({ editor }: { editor: ItemEditor<VisualKind> }): Rea
     <EditorScreen
       editor={editor}
       actions={<ExportButton file={file} />}
-      menu={[{ label: t('albums.albums'), icon: FolderPlus, onPress: () => setChoosingAlbums(true) }]}
+      // A protected item shows in no other album.
+      menu={
+        editor.entry?.protected
+          ? []
+          : [{ label: t('albums.albums'), icon: FolderPlus, onPress: () => setChoosingAlbums(true) }]
+      }
     >
       {editor.kind === 'image' ? (
         <ImagePreview file={file} onSwipe={(rightwards) => step(rightwards === isRtl ? 1 : -1)} />
