@@ -27,6 +27,8 @@ export async function createPhonePorts(): Promise<Ports> {
     if (folder.exists) folder.delete();
   }
 
+  // Hermes has no source of randomness, and the PDF library asks the global one.
+  globalThis.crypto ??= { getRandomValues: QuickCrypto.getRandomValues } as typeof globalThis.crypto;
   // The same calls as Node's, typed with its own `Buffer`.
   const crypto = createCrypto(QuickCrypto as unknown as CryptoLibrary);
   // React Native's `setImmediate` is a microtask, which would let no touch through.
