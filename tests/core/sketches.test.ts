@@ -4,14 +4,14 @@ import { drawingSchema, drawingToSvg, type Drawing } from '@/core/drawing';
 import { floodFill } from '@/core/drawing/fill';
 import { miniatureOf } from '@/core/drawing/miniature';
 import { sketchToPng } from '@/core/sketches/png';
-import { PRINT_CANVAS } from '@/theme/print';
+import { EXPORT_CANVAS } from '@/theme/inks';
 import { drawingOf, handPath, harbour, scribbles, stroke } from '../support/drawings';
 import { readPng } from '../support/pixels';
 
-const { paper, inks } = PRINT_CANVAS;
+const { paper, inks } = EXPORT_CANVAS;
 
 async function exported(drawing: Drawing) {
-  const png = readPng(await sketchToPng(drawingSchema.parse(drawing), PRINT_CANVAS, async () => {}));
+  const png = readPng(await sketchToPng(drawingSchema.parse(drawing), EXPORT_CANVAS, async () => {}));
   return { ...png, colorAt: (x: number, y: number) => png.pixel(x * 2, y * 2) };
 }
 

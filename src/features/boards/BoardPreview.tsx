@@ -1,4 +1,5 @@
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
+import { Unmirrored } from '@/components/ui/layout/Unmirrored';
 import { showingAll } from '@/core/boards/camera';
 import type { PreviewOf } from '@/core/kinds';
 import { useTheme } from '@/theme';
@@ -18,10 +19,10 @@ export function BoardPreview({
   const [size, onLayout] = useSize();
   const camera = size && showingAll(tiles, size);
   return (
-    <View
+    <Unmirrored
       aria-hidden
       className="h-40 overflow-hidden rounded-control"
-      style={[{ backgroundColor: board.ground }, Platform.OS !== 'web' && { direction: 'ltr' }]}
+      style={{ backgroundColor: board.ground }}
       onLayout={onLayout}
     >
       {camera &&
@@ -37,6 +38,6 @@ export function BoardPreview({
             </View>
           );
         })}
-    </View>
+    </Unmirrored>
   );
 }

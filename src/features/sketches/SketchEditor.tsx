@@ -4,7 +4,7 @@ import { reportError, toast } from '@/components/ui/feedback';
 import { sketchToPng } from '@/core/sketches/png';
 import type { Breathe } from '@/core/sketches/raster';
 import { shareBytes } from '@/device/share';
-import { PRINT_CANVAS } from '@/theme/print';
+import { EXPORT_CANVAS } from '@/theme';
 import { DrawingPad } from '../drawing/DrawingPad';
 import { HistoryButtons } from '../drawing/HistoryButtons';
 import { usePayloadHistory } from '../drawing/usePayloadHistory';
@@ -28,7 +28,7 @@ export function SketchEditor({ editor }: { editor: ItemEditor<'sketch'> }) {
 
   async function exportPng() {
     toast(t('sketches.exporting'));
-    const png = await sketchToPng(editor.payload, PRINT_CANVAS, breather());
+    const png = await sketchToPng(editor.payload, EXPORT_CANVAS, breather());
     await shareBytes(png, { name: `${editor.title || t('common.untitled')}.png`, mime: 'image/png' });
   }
 
