@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { reportError } from '@/components/ui/feedback';
 import { FeedbackHost } from '@/components/ui/feedback/FeedbackHost';
+import { followSync } from '@/device/syncLifecycle';
 import { useTheme } from '@/theme';
 import { ImportStatus } from '../files/ImportStatus';
 import { FirstLaunchGate } from '../first-launch/FirstLaunchGate';
@@ -22,6 +24,7 @@ function Screens(): ReactNode {
 }
 
 export function AppRoot(): ReactNode {
+  useEffect(() => followSync(reportError), []);
   return (
     <Providers>
       <FirstLaunchGate>
