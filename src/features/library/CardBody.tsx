@@ -74,8 +74,8 @@ export const RowBody = memo(function RowBody({
   const titleOf = useEntryTitle();
   const pictured = entry.kind !== 'folder' && AREA_UI[entry.area].layout === 'grid';
   return (
-    <View className="flex-row items-center gap-3 px-4 py-3">
-      {pictured && <Picture entry={entry} className="w-20" />}
+    <View className="grow flex-row gap-3 px-4 py-3">
+      {pictured && <Picture entry={entry} className="w-20 self-center" />}
       <View className="flex-1 gap-1.5">
         <View className="flex-row items-center gap-2 pe-8">
           {entry.kind === 'folder' && <Glyph icon={Folder} size={18} tone="soft" />}
@@ -85,7 +85,7 @@ export const RowBody = memo(function RowBody({
           </Label>
         </View>
         {excerpt ?? (!pictured && <Preview entry={entry} />)}
-        <View className="flex-row items-center gap-1.5">
+        <View className="mt-auto flex-row items-center gap-1.5">
           {showArea && <Glyph icon={AREA_ICONS[entry.area]} size={14} color={areas[entry.area].tint} />}
           <Label variant="small" tone="soft" numberOfLines={1} className="shrink">
             {showArea ? `${t(`common.areas.${entry.area}`)} · ${note}` : note}

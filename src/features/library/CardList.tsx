@@ -65,7 +65,7 @@ export function CardList({
           numColumns={columns}
           keyExtractor={(entry) => entry.id}
           getItemType={(entry) => entry.kind}
-          renderItem={({ item }) => <View className="flex-1 p-1.5">{renderCard(item, columns)}</View>}
+          renderItem={({ item }) => <View className="grow p-1.5">{renderCard(item, columns)}</View>}
           // New entries arrive at the top, and must be seen there.
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: 104 }}

@@ -37,8 +37,8 @@ export function EntryCard({ entry, tile, selection, onMenu, children }: EntryCar
   }
 
   return (
-    <View role="article">
-      <Sheetlet seed={entry.id} selected={selected}>
+    <View role="article" className="grow">
+      <Sheetlet seed={entry.id} selected={selected} className="grow">
         <Touchable
           nativeID={cardId(entry)}
           role={selection?.active ? 'checkbox' : 'button'}
@@ -46,7 +46,7 @@ export function EntryCard({ entry, tile, selection, onMenu, children }: EntryCar
           selected={selected}
           onPress={press}
           onLongPress={selection ? () => selection.toggle(entry) : showMenu}
-          className="rounded-card"
+          className="grow rounded-card"
           {...contextMenuProps(entry, onMenu)}
         >
           {children}

@@ -2,7 +2,7 @@ import { Folder as FolderIcon, FolderPlus, Lock } from 'lucide-react-native';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Chip, IconButton } from '@/components/ui';
+import { Chip } from '@/components/ui';
 import type { Folder } from '@/core/library/types';
 import { useFormat } from '@/i18n/useFormat';
 import { childrenOf } from './folderRows';
@@ -18,6 +18,8 @@ export interface FolderNavigationProps {
   onCreate(): void;
 }
 
+const ROW = 'gap-2 px-[18px] py-1';
+
 /** The open folder among its siblings, after their parent; and beneath them its own subfolders. */
 export function FolderChips({ folders, path, onOpen, onMenu, onCreate }: FolderNavigationProps): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +28,6 @@ export function FolderChips({ folders, path, onOpen, onMenu, onCreate }: FolderN
   const siblings = useRef<ScrollView>(null);
   const current = path.at(-1);
   const parent = path.at(-2);
-  const subfolders = current ? childrenOf(folders, current.id) : [];
 
   const chip = (folder: Folder): ReactNode => (
     <Chip
@@ -46,36 +47,33 @@ export function FolderChips({ folders, path, onOpen, onMenu, onCreate }: FolderN
     />
   );
 
+  const newFolder = <Chip label={t('library.newFolder')} icon={FolderPlus} onPress={onCreate} />;
+
   return (
     <View role="group" aria-label={t('library.folders')} className="pb-1">
-      <View className="flex-row items-center">
-        <ScrollView
-          ref={siblings}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerClassName="gap-2 py-1 pe-2 ps-[18px]"
-        >
-          {parent ? (
-            chip(parent)
-          ) : (
-            <Chip label={t('library.all')} selected={!current} onPress={() => onOpen(null)} />
-          )}
-          {childrenOf(folders, parent?.id ?? null).map(chip)}
-          {folders.length === 0 && (
-            <Chip label={t('library.newFolder')} icon={FolderPlus} onPress={onCreate} />
-          )}
-        </ScrollView>
-        {folders.length > 0 && (
-          <IconButton icon={FolderPlus} label={t('library.newFolder')} className="me-3" onPress={onCreate} />
+      <ScrollView
+        ref={siblings}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName={ROW}
+      >
+        {parent ? (
+          chip(parent)
+        ) : (
+          <Chip label={t('library.all')} selected={!current} onPress={() => onOpen(null)} />
         )}
-      </View>
-      {subfolders.length > 0 && (
+        {childrenOf(folders, parent?.id ?? null).map(chip)}
+        {!current && newFolder}
+      </ScrollView>
+      {current && (
         <ScrollView
+          key={current.id}
           horizontal
           showsHorizontalScrollIndicator={false}
-          contentContainerClassName="gap-2 px-[18px] py-1"
+          contentContainerClassName={ROW}
         >
-          {subfolders.map(chip)}
+          {childrenOf(folders, current.id).map(chip)}
+          {newFolder}
         </ScrollView>
       )}
     </View>
