@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { PickedFile, Refusal, VisualKind } from './pickers.types';
 
 export type { PickedFile, Refusal, VisualKind };
@@ -51,7 +52,9 @@ export async function pickFiles(options: { mime?: string; multiple?: boolean } =
 }
 
 export async function pickFromPhotos(kind: VisualKind, multiple: boolean): Promise<PickedFile[] | Refusal> {
-  if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return 'photos';
+  // Android's picker needs no permission, and before version 13 this would ask for all storage.
+  if (Platform.OS === 'ios' && !(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted)
+    return 'photos';
   return filesOf(
     await ImagePicker.launchImageLibraryAsync({ ...untouched(kind), allowsMultipleSelection: multiple }),
   );
@@ -64,7 +67,7 @@ export async function pickFromCamera(kind: VisualKind): Promise<PickedFile[] | R
 
 /** Reports files that are dragged onto a desktop window, until stopped. Phones have no such gesture. */
 export function watchDrops(_handlers: {
-  onHover(hovering: boolean): void;
+  onHover?(hovering: boolean): void;
   onDrop(files: PickedFile[]): void;
 }): () => void {
   return () => undefined;

@@ -53,11 +53,11 @@ export const watchDrops: typeof Phone.watchDrops = ({ onHover, onDrop }) => {
       { signal: stopped.signal },
     );
 
-  listen('dragover', () => onHover(true));
+  listen('dragover', () => onHover?.(true));
   // Moving between two elements also fires this; only leaving the window names no next element.
-  listen('dragleave', (event) => onHover(event.relatedTarget !== null));
+  listen('dragleave', (event) => onHover?.(event.relatedTarget !== null));
   listen('drop', (event) => {
-    onHover(false);
+    onHover?.(false);
     onDrop(Array.from(event.dataTransfer?.files ?? [], fromFile));
   });
   return () => stopped.abort();

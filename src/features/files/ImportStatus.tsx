@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Dialog, Label, ProgressBar } from '@/components/ui';
 import { errorMessage } from '@/components/ui/feedback';
+import { watchDrops } from '@/device/pickers';
 import { useFormat } from '@/i18n/useFormat';
 import { cancelImports, dismissFailures, useImports } from './importQueue';
 
@@ -11,6 +12,8 @@ export function ImportStatus(): ReactNode {
   const { t } = useTranslation();
   const { number } = useFormat();
   const { total, finished, share, failures } = useImports();
+  // A browser would leave the app to show a file that is dropped where nothing imports it.
+  useEffect(() => watchDrops({ onDrop: (files) => files.forEach((file) => file.discard()) }), []);
 
   if (total > 0) {
     const current = number(Math.min(finished + 1, total));
