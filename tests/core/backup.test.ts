@@ -1,0 +1,112 @@
+import { randomBytes } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { restoreBackup } from '@/core/backup/restore';
+import { bytesSource } from '@/core/media/upload';
+import { openTestDevice, PASSWORD } from '../support/core';
+import { addFolder, addNote, filesUnder, notePayload, titlesIn } from '../support/library';
+
+const PICTURE = randomBytes(1_500_000);
+
+const backUp = async (device) => device.fetch(await device.workspace.backup.export());
+const restore = (device, zip, revive = false) =>
+  restoreBackup(device.workspace, bytesSource(zip), { shouldRevive: async () => revive, onProgress() {} });
+
+async function filled() {
+  const device = await openTestDevice();
+  const { workspace } = device;
+  await workspace.lock.setPassword(PASSWORD);
+  const folder = await addFolder(workspace, 'Diary');
+  const [image, hidden] = [
+    await device.upload(PICTURE, 'png'),
+    await device.upload(Buffer.from('quillmarker'), 'png'),
+  ];
+  const open = await addNote(workspace, 'Open', 'first', null, [image.id]);
+  const secret = await addNote(workspace, 'quillmarker', 'quillmarker', folder, [hidden.id]);
+  await workspace.lock.lock([folder]);
+  return { device, folder, image, hidden, open, secret, zip: await backUp(device) };
+}
+
+test('an empty app and the password give everything back, and locked content is encrypted in the file', async () => {
+  const { zip, open, image, secret, hidden } = await filled();
+  expect(zip.includes('quillmarker')).toBe(false);
+  const fresh = await openTestDevice();
+  expect(await restore(fresh, zip)).toEqual({ restored: 2, conflicts: 0 });
+  await fresh.restart();
+  expect(PICTURE.equals(await fresh.workspace.media.read(open.id, image.id))).toBe(true);
+  await fresh.workspace.lock.grant(secret.id, { password: PASSWORD });
+  expect((await fresh.workspace.items.get(secret.id, 'note')).payload).toEqual(secret.payload);
+  expect(Buffer.from(await fresh.workspace.media.read(secret.id, hidden.id)).toString()).toBe('quillmarker');
+  expect(await restore(fresh, zip)).toEqual({ restored: 0, conflicts: 0 });
+});
+
+test('what came from a device with another password opens with the backup’s own', async () => {
+  const { zip, secret } = await filled();
+  const second = await openTestDevice();
+  await second.workspace.lock.setPassword('second password');
+  await restore(second, zip);
+  await expect(second.workspace.lock.grant(secret.id, { password: 'second password' })).rejects.toThrow(
+    'lock.otherPassword',
+  );
+  await second.workspace.lock.grant(secret.id, { password: PASSWORD });
+  const third = await openTestDevice();
+  await restore(third, await backUp(second));
+  await third.workspace.lock.grant(secret.id, { password: 'second password' });
+  expect((await third.workspace.items.get(secret.id, 'note')).title).toBe('quillmarker');
+});
+
+test('newer edits stay, and what was deleted since comes back only when wanted', async () => {
+  const { device, zip, open, image } = await filled();
+  const { items, trash, media } = device.workspace;
+  await items.save(open.id, open.version, { title: 'Edited', payload: notePayload('second') });
+  await restore(device, zip);
+  expect(await titlesIn(device.workspace, null)).toEqual(['Edited']);
+  await trash.add([open.id]);
+  await trash.empty();
+  await restore(device, zip);
+  expect(await titlesIn(device.workspace, null)).toEqual([]);
+  await restore(device, zip, true);
+  expect(await titlesIn(device.workspace, null)).toEqual(['Open']);
+  expect(PICTURE.equals(await media.read(open.id, image.id))).toBe(true);
+});
+
+test('a backup that was unpacked and compressed again inside a folder restores', async () => {
+  const { zip, open, image } = await filled();
+  const fresh = await openTestDevice();
+  await restore(fresh, zipSync({ 'My backup': unzipSync(zip) }));
+  expect(PICTURE.equals(await fresh.workspace.media.read(open.id, image.id))).toBe(true);
+});
+
+test('a damaged, foreign or newer file is refused with its cause, and changes nothing', async () => {
+  const { zip, image } = await filled();
+  const files = unzipSync(zip);
+  const picture = `media/${image.sha256}.png`;
+  const edited = (name, change) =>
+    zipSync({ ...files, [name]: strToU8(change(strFromU8(files[name]))) }, { level: 0 });
+  const flipped = (offset) => Buffer.from(zip).fill(zip[offset] ^ 1, offset, offset + 1);
+  const { [picture]: _left, ...incomplete } = files;
+  const fresh = await openTestDevice();
+  for (const [file, code] of [
+    [zip.subarray(0, zip.length - 500), 'damaged'],
+    [flipped(200), 'damaged'],
+    [flipped(700_000), 'damaged'],
+    [zipSync(incomplete), 'damaged'],
+    [edited(picture, () => 'another picture'), 'damaged'],
+    [edited('records.jsonl', (text) => `${text}{"id": "../x"}\n`), 'damaged'],
+    [edited('backup.json', (text) => text.replace('"version": 1', '"version": 2')), 'newer'],
+    [zipSync({ 'word/document.xml': strToU8('<x/>') }), 'foreign'],
+    [Buffer.from('plain text'), 'foreign'],
+    [Buffer.alloc(0), 'foreign'],
+  ])
+    await expect(restore(fresh, file)).rejects.toThrow(`backup.${code}`);
+  expect(fresh.device.records.all()).toEqual([]);
+  expect(filesUnder(path.join(fresh.dataDir, 'blobs'))).toEqual([]);
+});
+
+test('one file that had rotted on the device does not cost the rest of the backup', async () => {
+  const { device, image } = await filled();
+  fs.appendFileSync(path.join(device.dataDir, 'blobs', `${image.sha256}.png`), 'rot');
+  expect(await restore(await openTestDevice(), await backUp(device))).toMatchObject({ restored: 2 });
+});
