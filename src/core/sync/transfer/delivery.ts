@@ -6,7 +6,7 @@ import type { StoredRecord } from '../../records/types';
 import { CHUNK_BYTES, type Skip } from '../messages';
 import type { OfferedItem } from './items';
 import { RECORD_WEIGHT } from './tally';
-import { sendPages, type Turn } from './turn';
+import { sendSeries, type Turn } from './turn';
 
 /** Media is skipped rather than leave the device with less than this. */
 const RESERVE_BYTES = 200 * 1024 * 1024;
@@ -38,8 +38,7 @@ export class Delivery {
     try {
       await this.plan();
       const requests = [...this.awaited];
-      await sendPages(channel, [...this.awaited.keys()], (blobs) => ({ type: 'need', blobs }));
-      await channel.send({ type: 'end' });
+      await sendSeries(channel, [...this.awaited.keys()], (blobs) => ({ type: 'need', blobs }));
       await this.mergeReady();
       for (const [name, size] of requests) {
         // One blob is made durable while the next one arrives.

@@ -22,7 +22,8 @@ export class Inventory {
   }
 
   /** This device's entries, for each bucket in which the two digests differ. */
-  *differences(own: string[], other: string[]): Generator<ManifestEntry[]> {
+  async differences(own: string[], other: string[]): Promise<ManifestEntry[]> {
+    const entries: ManifestEntry[] = [];
     for (let bucket = 0; bucket < BUCKETS; bucket++) {
       if (own[bucket] === other[bucket]) continue;
       const prefix = bucket.toString(16).padStart(2, '0');
@@ -30,11 +31,13 @@ export class Inventory {
         `SELECT id, updated_at AS updatedAt, deleted_at AS deletedAt, ${VECTOR} FROM records WHERE id > ? AND id < ?`,
         [prefix, `${prefix}g`],
       );
-      yield rows.map((row) => {
+      for (const row of rows) {
         const vector = JSON.parse(row.vector) as Vector;
-        return { ...row, rev: revOf(vector), vector };
-      });
+        entries.push({ ...row, rev: revOf(vector), vector });
+      }
+      await this.ports.scheduler.breathe();
     }
+    return entries;
   }
 
   /** Empty for a record that is not here. */

@@ -3,15 +3,14 @@ import { covers } from '../../merge/order';
 import { MAX_MESSAGE_BYTES } from '../link/channel';
 import { Delivery } from './delivery';
 import { readItem, type OfferedItem } from './items';
-import { assertCount, receiveSeries, sendPages, type Turn } from './turn';
+import { assertCount, receiveSeries, sendSeries, type Turn } from './turn';
 
 /** Takes what the other device has and this one lacks. Returns how many records were written. */
 export async function receiveTurn(turn: Turn): Promise<number> {
   const { device, channel, inventory, tally } = turn;
   await channel.send({ type: 'digest', buckets: await inventory.digest() });
   const wanted = await receiveManifest(turn);
-  await sendPages(channel, [...wanted], (ids) => ({ type: 'want', ids }));
-  await channel.send({ type: 'end' });
+  await sendSeries(channel, [...wanted], (ids) => ({ type: 'want', ids }));
 
   const { weight, vaults } = await channel.receive('offer');
   tally.begin('receiving', weight);

@@ -7,7 +7,7 @@ import { isProtected } from '../../records/versions';
 import { CHUNK_BYTES } from '../messages';
 import { queueItem } from './items';
 import { RECORD_WEIGHT } from './tally';
-import { assertCount, receiveSeries, sendPages, type Turn } from './turn';
+import { assertCount, receiveSeries, sendSeries, type Turn } from './turn';
 
 const BATCH_RECORDS = 200;
 const BATCH_BYTES = 2 << 20;
@@ -34,14 +34,13 @@ export async function sendTurn(turn: Turn): Promise<number> {
   return written;
 }
 
-async function sendManifest({ device, channel, inventory }: Turn): Promise<void> {
+async function sendManifest({ channel, inventory }: Turn): Promise<void> {
   const own = await inventory.digest();
   const { buckets } = await channel.receive('digest');
-  for (const entries of inventory.differences(own, buckets)) {
-    await sendPages(channel, entries, (items) => ({ type: 'manifest', items }));
-    await device.ports.scheduler.breathe();
-  }
-  await channel.send({ type: 'end' });
+  await sendSeries(channel, await inventory.differences(own, buckets), (items) => ({
+    type: 'manifest',
+    items,
+  }));
 }
 
 /** In the order of sending: merge order and, within it, small records before large media. */

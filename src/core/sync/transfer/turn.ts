@@ -13,7 +13,8 @@ export interface Turn {
   tally: Tally;
 }
 
-export async function sendPages<Entry>(
+/** A long list as pages, and the `end` that closes them. */
+export async function sendSeries<Entry>(
   channel: Channel,
   entries: Entry[],
   toMessage: (page: Entry[]) => Message,
@@ -21,6 +22,7 @@ export async function sendPages<Entry>(
   for (let start = 0; start < entries.length; start += PAGE_LENGTH) {
     await channel.send(toMessage(entries.slice(start, start + PAGE_LENGTH)));
   }
+  await channel.send({ type: 'end' });
 }
 
 /** Messages of one type, up to the `end` that closes their series. */
