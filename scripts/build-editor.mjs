@@ -28,9 +28,9 @@ async function build() {
     write: false,
     target: ['safari16.4', 'chrome100'],
   });
-  const [script, style] = ['.js', '.css'].map(
-    (end) => outputFiles.find(({ path }) => path.endsWith(end)).text,
-  );
+  const [code, style] = ['.js', '.css'].map((end) => outputFiles.find(({ path }) => path.endsWith(end)).text);
+  // The page never closes its body, even in a string: the desktop's WebView shim would add a script there.
+  const script = code.replaceAll('</body', String.raw`<\/body`);
   const policy = [
     "default-src 'none'",
     `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,
@@ -39,7 +39,6 @@ async function build() {
     "base-uri 'none'",
     "form-action 'none'",
   ].join('; ');
-  // The body is left open: the desktop's WebView shim adds a script before a closing tag, and the policy would refuse it.
   const html =
     `<!doctype html><html><head><meta charset="utf-8">` +
     `<meta http-equiv="Content-Security-Policy" content="${policy}">` +

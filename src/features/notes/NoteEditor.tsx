@@ -27,8 +27,9 @@ export function NoteEditor({ editor }: { editor: ItemEditor<'note'> }): ReactNod
   const { content } = useTheme();
   const isWide = useIsWide();
   const [isNew] = useState(!editor.stored);
-  const { link, isEditable } = useNotePage(editor);
-  const { inserts, overlays } = useEmbeds(link, editor);
+  const page = useNotePage(editor);
+  const { link, isEditable } = page;
+  const { inserts, overlays } = useEmbeds(page, editor);
 
   if (!isEditable) {
     return (
@@ -40,7 +41,11 @@ export function NoteEditor({ editor }: { editor: ItemEditor<'note'> }): ReactNod
 
   // On a phone the toolbar is last, so it rides on the keyboard, under the thumb.
   return (
-    <EditorScreen editor={editor} actions={<UndoButtons link={link} />}>
+    <EditorScreen
+      editor={editor}
+      actions={<UndoButtons link={link} />}
+      onTitleDone={() => link.send({ type: 'focus' })}
+    >
       <View
         className={`w-full max-w-4xl flex-1 self-center px-2.5 pt-1 ${isWide ? 'flex-col-reverse pb-5' : ''}`}
       >

@@ -9,8 +9,12 @@ import type { HostMessage, PageMessage } from './protocol';
 function bridgeTo(link: PageLink): BridgeExtension {
   return new BridgeExtension<object, object, HostMessage | PageMessage>({
     forceName: 'note',
-    extendEditorInstance(send) {
-      link.connect(send);
+    extendEditorInstance(send, webView) {
+      link.connect((message) => {
+        // The page can take the caret only once its WebView has the focus.
+        if (message.type === 'focus') webView?.current?.requestFocus();
+        send(message);
+      });
       return {};
     },
     onEditorMessage(message) {

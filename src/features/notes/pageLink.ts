@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { NoteNode } from '@/core/notes/document';
+import { hasValidEmbeds } from '@/core/notes/embeds';
 import type { HostMessage, PageEvent, PageMessage } from './protocol';
 
 /** The app's end of its conversation with the editor's page. */
@@ -18,7 +19,9 @@ export class PageLink {
 
   load(doc: NoteNode): void {
     this.session = String(Math.random());
-    this.send({ type: 'load', session: this.session, doc });
+    const { session } = this;
+    if (hasValidEmbeds(doc)) this.send({ type: 'load', session, doc });
+    else this.receive({ session, event: { type: 'unsupported' } });
   }
 
   /** Drops what was said about earlier content and, on the desktop, what another note's page said. */

@@ -37,6 +37,11 @@ export interface MemoStatus {
   time: string;
 }
 
+export type EmbedMessage =
+  | { type: 'insert'; embed: Embed }
+  /** Replaces the handwriting that was last opened. */
+  | { type: 'redrawn'; embed: Embed<'handwriting'> };
+
 export type HostMessage =
   /** `session` names this load. The page quotes it, so that an edit is never applied to other content. */
   | { type: 'load'; session: string; doc: NoteNode }
@@ -44,9 +49,7 @@ export type HostMessage =
   | { type: 'fonts'; files: FontFile[] }
   | { type: 'focus' }
   | { type: 'command'; command: Command }
-  | { type: 'insert'; embed: Embed }
-  /** Replaces the handwriting that was last opened. */
-  | { type: 'redrawn'; embed: Embed<'handwriting'> }
+  | EmbedMessage
   /** A phrase replaces its earlier guesses, until it is final. */
   | { type: 'dictated'; text: string; isFinal: boolean }
   | { type: 'picture'; attachmentId: string; url: string }

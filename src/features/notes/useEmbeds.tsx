@@ -12,23 +12,27 @@ import type { ItemEditor } from '../editor/types';
 import { MemoRecorder } from '../recordings/MemoRecorder';
 import { EMBED_ICONS } from './embedIcons';
 import { ImageDialog } from './ImageDialog';
-import { usePageEvent, type PageLink } from './pageLink';
+import { usePageEvent } from './pageLink';
 import { useMemos } from './useMemos';
+import type { NotePageHandle } from './useNotePage';
+
+/** Sharp at the width that a note gives an image, on a dense screen. */
+const PICTURE_SIDE = 1200;
 
 type Overlay = { type: 'recorder' } | { type: 'pad' } | Embed<'handwriting' | 'image'>;
 
 /** Adding and reopening a note's voice memos, handwriting and images. */
 export function useEmbeds(
-  link: PageLink,
+  { link, place }: NotePageHandle,
   { id, destination }: ItemEditor<'note'>,
 ): { inserts: MenuEntry[]; overlays: ReactNode } {
   const { t } = useTranslation();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const close = (): void => setOverlay(null);
-  const insert = (embed: Embed): void => link.send({ type: 'insert', embed });
+  const insert = (embed: Embed): void => place({ type: 'insert', embed });
 
   async function addImage(): Promise<void> {
-    const picked = await pickMedia('image', destination);
+    const picked = await pickMedia('image', destination, { thumbnailSide: PICTURE_SIDE });
     if (!picked) return;
     const { attachmentId, thumbnailId, width, height } = picked;
     insert({ type: 'image', attrs: { attachmentId, thumbnailId, width, height } });
@@ -42,7 +46,7 @@ export function useEmbeds(
 
   function keepInk(drawing: Drawing): void {
     const embed = { type: 'handwriting', attrs: { drawing } } as const;
-    if (overlay?.type === 'handwriting') link.send({ type: 'redrawn', embed });
+    if (overlay?.type === 'handwriting') place({ type: 'redrawn', embed });
     else if (drawing.strokes.length > 0) insert(embed);
   }
 

@@ -1,13 +1,13 @@
 import { fromByteArray } from 'base64-js';
 import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useTextScale } from '@/components/ui';
 import { reportError } from '@/components/ui/feedback';
 import { readAsset } from '@/device/assets';
 import type { Theme } from '@/theme';
 import { useLook } from '@/theme/look';
 import { FONT_FILES } from '@/theme/typefaces/files';
-import { faceFor, metricsOf, TEXT_VARIANTS, type Face } from '@/theme/typefaces/lettering';
+import { faceFor, metricsOf, type Face } from '@/theme/typefaces/lettering';
 import type { PageLink } from './pageLink';
 import type { FontFile } from './protocol';
 
@@ -50,9 +50,8 @@ function themeVariables({ scheme, colors, content, radii }: Theme): Record<strin
 export function usePageLook(link: PageLink, starts: number): void {
   const { t, i18n } = useTranslation();
   const { theme, lettering, isRtl } = useLook();
-  const { fontScale } = useWindowDimensions();
   const face = faceFor(lettering.typeface, lettering.script);
-  const textScale = Math.min(lettering.textScale * fontScale, TEXT_VARIANTS.body.maxGrowth);
+  const textScale = useTextScale();
 
   useLayoutEffect(() => {
     if (starts === 0) return;

@@ -1,10 +1,9 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { webProps } from '@/components/ui';
+import { View } from 'react-native';
+import { useTextScale, webProps } from '@/components/ui';
 import { columnName } from '@/core/tables/address';
 import { isError } from '@/core/tables/values';
-import { useLook } from '@/theme/look';
 import { firstLine, linesFrom, revealing, type Offset, type Size } from './geometry';
 import { GridCell, GridHeading } from './GridCell';
 import { Scroller } from './Scroller';
@@ -24,8 +23,7 @@ interface GridProps {
 export function Grid({ editing, onSelect }: GridProps): ReactNode {
   const { table, sheet, notation, selected, draft } = editing;
   const { t } = useTranslation();
-  const { lettering } = useLook();
-  const scale = Math.min(2, Math.max(1, useWindowDimensions().fontScale * lettering.textScale));
+  const scale = useTextScale();
   const [width, height] = [Math.round(CELL.width * scale), Math.round(CELL.height * scale)];
   const corner = { width: CORNER.width * scale, height: CORNER.height * scale };
 
@@ -44,7 +42,8 @@ export function Grid({ editing, onSelect }: GridProps): ReactNode {
     if (next.x !== x || next.y !== y) setTarget(next);
   }, [selected.row, selected.column, draft, view, width, height]);
 
-  function follow(next: Offset): void {
+  function follow(moved: Partial<Offset>): void {
+    const next = { ...offset.current, ...moved };
     offset.current = next;
     setFirstRow(firstLine(next.y, height));
     setFirstColumn(firstLine(next.x, width));

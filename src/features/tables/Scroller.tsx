@@ -24,7 +24,6 @@ export function Scroller({
   const backgroundColor = useTheme().content.table.header;
   const across = useRef<ScrollView>(null);
   const down = useRef<ScrollView>(null);
-  const offset = useRef({ x: 0, y: 0 });
   const [moved] = useState(() => new Animated.Value(0));
   const [viewWidth, setViewWidth] = useState(0);
 
@@ -35,11 +34,6 @@ export function Scroller({
     down.current?.scrollTo({ y: target.y, animated: false });
   });
   useEffect(() => scrollToTarget(), [target]);
-
-  function report(change: Partial<ScrollerProps['target']>): void {
-    offset.current = { ...offset.current, ...change };
-    onScroll(offset.current);
-  }
 
   return (
     <View aria-label={label} className="flex-1 flex-row">
@@ -59,7 +53,7 @@ export function Scroller({
         keyboardShouldPersistTaps="always"
         scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
-        onScroll={({ nativeEvent }) => report({ x: flipped(nativeEvent.contentOffset.x) })}
+        onScroll={({ nativeEvent }) => onScroll({ x: flipped(nativeEvent.contentOffset.x) })}
       >
         <View style={{ width: body.width }}>
           <View style={{ height: corner.height, backgroundColor }}>{top}</View>
@@ -73,7 +67,7 @@ export function Scroller({
             onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: moved } } }], {
               useNativeDriver: true,
               listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-                report({ y: nativeEvent.contentOffset.y }),
+                onScroll({ y: nativeEvent.contentOffset.y }),
             })}
           >
             {children}

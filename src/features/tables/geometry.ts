@@ -22,7 +22,7 @@ export interface ScrollerProps {
   children: ReactNode;
   /** Scrolled to whenever it is a new object. */
   target: Offset;
-  onScroll(offset: Offset): void;
+  onScroll(offset: Partial<Offset>): void;
 }
 
 /** Lines are added in batches, so that scrolling seldom renders. */

@@ -7,14 +7,14 @@ import { followCells, type Sheet } from '@/core/tables/sheet';
 import { MAX_INPUT_LENGTH, withInput, type Table } from '@/core/tables/table';
 import { useFormat } from '@/i18n/useFormat';
 import { usePayloadHistory } from '../drawing/usePayloadHistory';
-import type { Undo } from '../drawing/useUndo';
+import type { History } from '@/hooks/useHistory';
 import type { ItemEditor } from '../editor/types';
 
 export interface TableEditing {
   table: Table;
   sheet: Sheet;
   notation: Notation;
-  history: Undo<Table>;
+  history: History<Table>;
   selected: Position;
   /** The selected cell's input, as it is offered for editing. */
   input: string;
