@@ -46,6 +46,9 @@ function RisingSheet({ title, onClose, children }: PanelProps): ReactNode {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        // Its clipping container would be scrolled out of place by a field that takes the focus on the way up.
+        detached
+        enableOverDrag={false}
         enablePanDownToClose
         enableContentPanningGesture={false}
         animateOnMount={motion.shortMs > 0}
