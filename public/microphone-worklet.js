@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor */
-
 const BLOCK_FRAMES = 4096;
 
 /** Runs on the audio thread, and posts the microphone to the page as 16-bit blocks. */

@@ -12,7 +12,8 @@ const duration = ({ page }: App) => page.getByRole('group', { name: 'Duration' }
 const time = ({ page }: App, name: string) => page.getByRole('textbox', { name });
 const slider = ({ page }: App, name: string) => page.getByRole('slider', { name });
 const valueOf = async (locator) => Number(await locator.getAttribute('aria-valuenow'));
-const stored = async ({ workspace }: App) => (await workspace.library.list({ area: 'recordings', folderId: 'all', limit: 9 })).rows;
+const stored = async ({ workspace }: App) =>
+  (await workspace.library.list({ area: 'recordings', folderId: 'all', limit: 9 })).rows;
 
 async function record({ page }: App, seconds: number) {
   await button(page, 'New recording').click();
@@ -77,8 +78,8 @@ test('a take goes on across screens and under the lock screen', async ({ app }) 
   await app.workspace.lock.setAppLock(true, PASSWORD);
   await record(app, 1);
   await button(page, 'Close').click();
-  await page.getByRole('link', { name: 'Notes' }).click();
-  await expect(button(page, 'New note')).toBeVisible();
+  await page.getByRole('link', { name: 'Music' }).click();
+  await expect(button(page, 'New sequence')).toBeVisible();
   await recorded(page, 2);
 
   await app.setHidden(true);
@@ -95,7 +96,9 @@ test('a take goes on across screens and under the lock screen', async ({ app }) 
   expect((await stored(app))[0].preview.durationMs).toBeGreaterThanOrEqual(4000);
 });
 
-test('a take pauses by hand or when the system takes the microphone, and is saved when storage runs low', async ({ app }) => {
+test('a take pauses by hand or when the system takes the microphone, and is saved when storage runs low', async ({
+  app,
+}) => {
   const { page } = app;
   await page.evaluate(`{
     const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
@@ -143,7 +146,9 @@ test('cut, fades and normalise reach the export, and undo and revert take them b
   await expect.poll(() => stored(app)).toMatchObject([{ preview: { durationMs: 6000 } }]);
   await app.restart(new URL(page.url()).pathname);
   await button(page, 'Revert to original').click();
-  expect(Buffer.from((await exportWav(page)).samples.buffer).equals(new Uint8Array(steady.buffer))).toBe(true);
+  expect(Buffer.from((await exportWav(page)).samples.buffer).equals(new Uint8Array(steady.buffer))).toBe(
+    true,
+  );
 });
 
 test('@phone handles move by pointer and keys, and playback seeks within the trim', async ({ app }) => {
@@ -170,7 +175,9 @@ test('@phone handles move by pointer and keys, and playback seeks within the tri
 test('the waveform runs left to right in a right-to-left language', async ({ launch }) => {
   const app = await launch({ settings: { language: 'ar' }, path: null });
   await openSeeded(app);
-  const [track, start, end] = await Promise.all([0, 1, 2].map((index) => app.page.getByRole('slider').nth(index).boundingBox()));
+  const [track, start, end] = await Promise.all(
+    [0, 1, 2].map((index) => app.page.getByRole('slider').nth(index).boundingBox()),
+  );
   expect(start.x + start.width / 2).toBeCloseTo(track.x, 0);
   expect(end.x + end.width / 2).toBeCloseTo(track.x + track.width, 0);
 });

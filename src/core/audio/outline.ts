@@ -10,7 +10,13 @@ export function outlineOf(recording: Recording, columns: number): number[] {
   const mix = planMix(recording.edits, recording.sampleRate);
   const framesPerColumn = mix.frames / columns;
   const peaks = new Array<number>(columns).fill(0);
-  for (const { start, end, peak } of peakRuns(mix, recording)) {
+  const runs = [...peakRuns(mix, recording)];
+  for (const [index, { start, end, peak: runPeak }] of runs.entries()) {
+    // A run that an edit divides may owe its peak to the part that went, so a whole neighbour caps it.
+    const whole = [runs[index], runs[index - 1], runs[index + 1]].find(
+      (run) => run && run.end - run.start === recording.framesPerPeak,
+    );
+    const peak = Math.min(runPeak, whole?.peak ?? runPeak);
     const last = Math.min(columns - 1, Math.floor((end - 1) / framesPerColumn));
     for (let column = Math.floor(start / framesPerColumn); column <= last; column++) {
       peaks[column] = Math.max(peaks[column]!, peak);

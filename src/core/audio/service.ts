@@ -1,5 +1,5 @@
 import { AppError } from '../errors';
-import { safeFileName } from '../files/names';
+import { safeFileName } from '../media/names';
 import type { BlobReader, Destination } from '../media/types';
 import type { Ports } from '../ports';
 import type { Device, Service, Session } from '../workspace/service';
@@ -94,7 +94,7 @@ function createListeningApi({ scheduler }: Ports, session: Session): ListeningAp
       );
       return session.publish(
         itemId,
-        renderWav({ name: safeFileName(name), sampleRate, edits, gain, openTake }, scheduler),
+        renderWav({ name: safeFileName(name, 'wav'), sampleRate, edits, gain, openTake }, scheduler),
       );
     },
     async memoUrl(itemId, attachmentId) {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, IconButton, ProgressBar } from '@/components/ui';
 import { reportError } from '@/components/ui/feedback';
-import { exportName } from '@/core/files/names';
+import { safeFileName } from '@/core/media/names';
 import type { Sequence } from '@/core/music/sequence';
 import { workspace } from '@/device/connection';
 import { shareBytes } from '@/device/share';
@@ -12,7 +12,7 @@ import { useJob } from '@/hooks/useJob';
 export function MixdownButton({ title, sequence }: { title: string; sequence: Sequence }): ReactNode {
   const { t } = useTranslation();
   const { run, progress, cancel } = useJob();
-  const name = exportName(title || t('common.untitled'), 'wav');
+  const name = safeFileName(title || t('common.untitled'), 'wav');
 
   function exportWav(): void {
     run((jobId) => workspace.music.mixdown(sequence, jobId))

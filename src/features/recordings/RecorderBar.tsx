@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Label, Sheet, Touchable } from '@/components/ui';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton, Label, Notice, Sheet, Touchable } from '@/components/ui';
 import { toast } from '@/components/ui/feedback';
 import { openItem } from '../editor/navigation';
 import { PermissionHost } from '../permissions/PermissionHost';
@@ -15,12 +16,38 @@ function setExpanded(expanded: boolean): void {
   useRecorder.setState({ expanded });
 }
 
+function Strip({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="region"
+      aria-label={t('recordings.recorder')}
+      className="border-t border-outline bg-navigation px-3 py-1"
+    >
+      <SafeAreaView edges={['left', 'right', 'bottom']}>{children}</SafeAreaView>
+    </View>
+  );
+}
+
+/** It stays until it is closed: after two hours, nobody is looking at the screen. */
+function LimitNotice(): ReactNode {
+  const { t } = useTranslation();
+  const limit = useRecorder((state) => state.stoppedBy);
+  if (!limit) return null;
+  const close = { label: t('common.close'), onPress: () => useRecorder.setState({ stoppedBy: null }) };
+  return (
+    <Strip>
+      <Notice tone="info" message={t(`recordings.limits.${limit}`)} action={close} />
+    </Strip>
+  );
+}
+
 function Bar({ onStop }: { onStop(): void }): ReactNode {
   const { t } = useTranslation();
   const interrupted = useRecorder((state) => state.interrupted);
   const { toggle, stop } = useTakeActions(onStop);
   return (
-    <View className="border-y border-outline bg-navigation px-3 py-1">
+    <Strip>
       <View className="flex-row items-center gap-2">
         <Touchable
           label={t('recordings.recorder')}
@@ -39,7 +66,7 @@ function Bar({ onStop }: { onStop(): void }): ReactNode {
           {t('recordings.interrupted')}
         </Label>
       )}
-    </View>
+    </Strip>
   );
 }
 
@@ -73,7 +100,7 @@ export function RecorderBar(): ReactNode {
   const shown = useRecorder((state) => state.phase !== null && !state.memoOwner);
   return (
     <>
-      {shown && <Recorder />}
+      {shown ? <Recorder /> : <LimitNotice />}
       <PermissionHost />
     </>
   );

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui';
 import { reportError } from '@/components/ui/feedback';
 import { isEdited, totalLength, unedited, type Edits } from '@/core/audio/edits';
-import { exportName } from '@/core/files/names';
+import { safeFileName } from '@/core/media/names';
 import { workspace } from '@/device/connection';
 import { shareUrl } from '@/device/share';
 import { HistoryButtons } from '../drawing/HistoryButtons';
@@ -29,7 +29,7 @@ export function RecordingEditor({ editor }: { editor: ItemEditor<'recording'> })
   const typed = useTypedTrim(edits.trim, totalLength(edits.kept), (trim) => edit({ trim }, 'typing'));
 
   function exportWav(): void {
-    const name = exportName(editor.title || t('common.untitled'), 'wav');
+    const name = safeFileName(editor.title || t('common.untitled'), 'wav');
     setExporting(true);
     workspace.audio
       .recordingUrl(editor.id, editor.payload, name)
@@ -40,7 +40,10 @@ export function RecordingEditor({ editor }: { editor: ItemEditor<'recording'> })
 
   return (
     <EditorScreen editor={editor} actions={<HistoryButtons history={history} />}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="w-full max-w-3xl gap-4 self-center px-[18px] pb-8 pt-2">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="w-full max-w-3xl gap-4 self-center px-[18px] pb-8 pt-2"
+      >
         <RecordingDeck itemId={editor.id} recording={editor.payload} onTrim={(trim) => edit({ trim })} />
         <TrimTimes typed={typed} />
         <EditTools edits={edits} hasRange={!typed.error} onChange={edit} />
@@ -52,7 +55,13 @@ export function RecordingEditor({ editor }: { editor: ItemEditor<'recording'> })
             disabled={!isEdited(edits, durationMs)}
             onPress={() => edit(unedited(durationMs))}
           />
-          <Button variant="secondary" icon={Share} label={t('common.export')} busy={exporting} onPress={exportWav} />
+          <Button
+            variant="secondary"
+            icon={Share}
+            label={t('common.export')}
+            busy={exporting}
+            onPress={exportWav}
+          />
         </View>
       </ScrollView>
     </EditorScreen>

@@ -1,7 +1,6 @@
-import i18next from 'i18next';
 import { create } from 'zustand';
-import { reportError, toast } from '@/components/ui/feedback';
-import type { Memo } from '@/core/audio/types';
+import { reportError } from '@/components/ui/feedback';
+import type { Memo, TakeLimit } from '@/core/audio/types';
 import { AppError } from '@/core/errors';
 import type { Destination } from '@/core/media/types';
 import { workspace } from '@/device/connection';
@@ -21,6 +20,8 @@ interface RecorderState {
   elapsedMs: number;
   level: number;
   interrupted: boolean;
+  /** Why the last take stopped by itself, until the user has seen it. */
+  stoppedBy: TakeLimit | null;
   /** The recorder's sheet is open, and not only its bar. */
   expanded: boolean;
   /** Who takes it as a memo. Without one, the take becomes a recording. */
@@ -33,6 +34,7 @@ const IDLE: RecorderState = {
   elapsedMs: 0,
   level: 0,
   interrupted: false,
+  stoppedBy: null,
   expanded: false,
   memoOwner: null,
 };
@@ -80,8 +82,7 @@ export async function startTake(
     {
       onProgress: (elapsedMs, level) => setState({ elapsedMs, level }),
       onInterrupted: () => setState({ phase: 'paused', level: 0, interrupted: true }),
-      onLimit: (limit) =>
-        void stopTake().then((saved) => saved && toast(i18next.t(`recordings.limits.${limit}`))),
+      onLimit: (limit) => void stopTake().then((saved) => saved && setState({ stoppedBy: limit })),
       onFailed: (error) => void stopTake().then(() => reportError(error)),
     },
   );
