@@ -103,8 +103,8 @@ export interface CardMaterial {
   /** The most that a card leans, in degrees. */
   tilt: number;
   texture?: Texture;
-  /** Stitching, rules and marks laid on the card, each an absolutely placed box. */
-  trims?(tint: string): ViewStyle[];
+  /** Stitching, rules and marks laid on the card, each an absolutely placed box. A loose card is one that may lean. */
+  trims?(tint: string, isLoose: boolean): ViewStyle[];
 }
 
 export interface Theme {
@@ -116,7 +116,7 @@ export interface Theme {
   radii: { control: number; card: number; sheet: number; chip: number };
   borderWidth: number;
   /** `boxShadow` values. */
-  shadows: { card: string; floating: string };
+  shadows: { card: string; floating: string; button?: string };
   iconWeight: number;
   ground: Ground;
   card: CardMaterial;
@@ -129,7 +129,13 @@ export interface Theme {
   lockDrawing: Illustration;
   typeface: TypefaceId;
   /** Zero under reduced motion. */
-  motion: { shortMs: number; longMs: number; easing: [number, number, number, number] };
+  motion: {
+    shortMs: number;
+    longMs: number;
+    easing: [number, number, number, number];
+    /** Where something that appears starts from, as it fades in. */
+    entrance: { x?: number; y?: number; scale?: number; turn?: number };
+  };
 }
 
 export const STROKE_HEIGHT = 14;

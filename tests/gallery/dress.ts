@@ -20,6 +20,7 @@ export async function settle(page: Page) {
           const frame = () => new Promise((done) => { requestAnimationFrame(done); setTimeout(done, 100); });
           await frame();
           await document.fonts.ready;
+          for (const motion of document.getAnimations()) if (motion.effect.getTiming().iterations === 1) motion.finish();
           await Promise.allSettled([...document.images].filter((image) => image.loading !== 'lazy').map((image) => image.decode()));
           await frame();
           await frame();

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button, Label, Screen, ScreenHeader } from '@/components/ui';
+import { Button, Label, LockDrawing, Screen, ScreenHeader } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
+import { LockSetupStep } from '../lock/LockSetupStep';
 import { choose } from '../settings/choose';
 import { LanguagePicker } from '../settings/LanguagePicker';
 import { ThemePicker } from '../settings/ThemePicker';
@@ -28,7 +29,7 @@ export function FirstLaunch(): ReactNode {
       <View className="w-full max-w-3xl flex-1 justify-center self-center">
         <ScrollView key={index} keyboardShouldPersistTaps="handled" className="grow-0">
           <ScreenHeader
-            title={step && t(step.title)}
+            title={t(step?.title ?? 'lock.appLock')}
             caption={t('settings.step', {
               step: format.number(index + 1),
               total: format.number(PICKER_STEPS.length + 1),
@@ -36,13 +37,20 @@ export function FirstLaunch(): ReactNode {
             back={index > 0 && (() => setIndex(index - 1))}
           />
           <View className="gap-4 px-[18px] pb-4">
-            {step && (
+            {step ? (
               <>
                 <Label tone="soft" className="px-1.5">
                   {t(step.hint)}
                 </Label>
                 <step.Picker />
               </>
+            ) : (
+              <View className="w-full max-w-sm gap-3 self-center">
+                <View className="items-center">
+                  <LockDrawing scale={0.8} />
+                </View>
+                <LockSetupStep onDone={finish} />
+              </View>
             )}
           </View>
         </ScrollView>

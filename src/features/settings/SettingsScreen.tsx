@@ -4,6 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow, Screen, SectionHeading, Sheet, Sheetlet } from '@/components/ui';
 import { LANGUAGES } from '@/i18n/languages';
+import { BackupSettings } from '../backup/BackupSettings';
+import { LockSettings } from '../lock/LockSettings';
+import { PurchaseOffer } from '../purchase/PurchaseOffer';
 import { choose } from './choose';
 import { LanguagePicker } from './LanguagePicker';
 import { StorageSummary } from './StorageSummary';
@@ -18,6 +21,7 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen scroll back title={t('common.settings')}>
+      <PurchaseOffer />
       <Sheetlet className="p-2.5">
         <ListRow
           icon={Languages}
@@ -25,6 +29,7 @@ export function SettingsScreen(): ReactNode {
           detail={LANGUAGES[language].name}
           onPress={() => setIsChoosingLanguage(true)}
         />
+        <LockSettings />
         <ListRow icon={RefreshCw} label={t('settings.sync')} onPress={() => router.push('/sync')} />
         <ListRow icon={Trash2} label={t('common.trash')} onPress={() => router.push('/trash')} />
       </Sheetlet>
@@ -52,6 +57,9 @@ export function SettingsScreen(): ReactNode {
       />
 
       <SectionHeading>{t('settings.storage')}</SectionHeading>
+      <Sheetlet className="p-2.5">
+        <BackupSettings />
+      </Sheetlet>
       <StorageSummary />
 
       <Sheet

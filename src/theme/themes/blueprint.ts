@@ -39,7 +39,7 @@ export const blueprint = defineTheme({
   borderWidth: 1,
   iconWeight: 1.4,
   shadows: { card: '0 0 0 rgba(0, 0, 0, 0)', floating: `0 0 0 3px ${palette.groundEnd}, 0 0 0 4px ${line}` },
-  motion: { shortMs: 120, longMs: 220, easing: [0, 0, 1, 1] },
+  motion: { shortMs: 120, longMs: 220, easing: [0, 0, 1, 1], entrance: { x: -8 } },
   content: { table: { grid: '#4673ad' } },
   ground: {
     texture: { name: 'grid', opacity: 0.13 },

@@ -39,7 +39,7 @@ export const calm = defineTheme({
   borderWidth: 1,
   iconWeight: 1.35,
   shadows: { card: '0 0 0 rgba(0, 0, 0, 0)', floating: '0 12px 40px rgba(26, 100, 112, 0.2)' },
-  motion: { shortMs: 280, longMs: 560, easing: [0.4, 0, 0.4, 1] },
+  motion: { shortMs: 280, longMs: 560, easing: [0.4, 0, 0.4, 1], entrance: {} },
   ground: {
     glows: [{ x: 0.9, y: 0.02, radius: 0.5, color: foam, opacity: 0.7 }],
     ornaments: [

@@ -33,8 +33,8 @@ export const creativity = defineTheme({
   radii: { control: 10, card: 12, sheet: 18, chip: 10 },
   borderWidth: 2,
   iconWeight: 2.3,
-  shadows: { card: `4px 4px 0 ${ink}`, floating: `5px 5px 0 ${ink}` },
-  motion: { shortMs: 180, longMs: 340, easing: [0.3, 1.7, 0.5, 1] },
+  shadows: { button: `2px 2px 0 ${ink}`, card: `4px 4px 0 ${ink}`, floating: `5px 5px 0 ${ink}` },
+  motion: { shortMs: 180, longMs: 340, easing: [0.3, 1.7, 0.5, 1], entrance: { scale: 0.8, turn: -7 } },
   content: {
     steps: { off: stock, offBeat: cyan },
     table: { header: lime, grid: '#8b87a0' },

@@ -41,10 +41,11 @@ export const dark = defineTheme({
   borderWidth: 1,
   iconWeight: 1.6,
   shadows: {
+    button: '0 3px 8px rgba(0, 0, 0, 0.45)',
     card: '0 2px 3px rgba(0, 0, 0, 0.4), 0 8px 18px rgba(0, 0, 0, 0.42)',
     floating: '0 4px 10px rgba(0, 0, 0, 0.5), 0 14px 36px rgba(0, 0, 0, 0.6)',
   },
-  motion: { shortMs: 150, longMs: 260, easing: [0.2, 0, 0, 1] },
+  motion: { shortMs: 150, longMs: 260, easing: [0.2, 0, 0, 1], entrance: { y: 6, scale: 0.98 } },
   ground: {
     texture: { name: 'grain', opacity: 0.07 },
     glows: [{ x: 0.85, y: -0.02, radius: 0.75, color: '#e89a3c', opacity: 0.2 }],

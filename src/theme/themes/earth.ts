@@ -49,10 +49,11 @@ export const earth = defineTheme({
   borderWidth: 1,
   iconWeight: 1.9,
   shadows: {
+    button: '0 2px 0 rgba(70, 48, 14, 0.45)',
     card: '0 1px 0 rgba(90, 62, 20, 0.35), 0 3px 5px rgba(90, 62, 20, 0.22)',
     floating: '0 2px 0 rgba(46, 35, 20, 0.4), 0 8px 16px rgba(46, 35, 20, 0.32)',
   },
-  motion: { shortMs: 220, longMs: 400, easing: [0.6, 0, 0.25, 1] },
+  motion: { shortMs: 220, longMs: 400, easing: [0.6, 0, 0.25, 1], entrance: { y: -16, turn: -2 } },
   ground: {
     texture: { name: 'kraft', opacity: 0.3 },
     ornaments: [

@@ -44,10 +44,11 @@ export const light = defineTheme({
   borderWidth: 1,
   iconWeight: 1.8,
   shadows: {
+    button: '0 1px 2px rgba(60, 50, 20, 0.16)',
     card: '0 1px 2px rgba(60, 50, 20, 0.07), 0 4px 12px rgba(60, 50, 20, 0.07)',
     floating: '0 2px 6px rgba(31, 35, 48, 0.14), 0 10px 28px rgba(31, 35, 48, 0.18)',
   },
-  motion: { shortMs: 140, longMs: 240, easing: [0.2, 0, 0, 1] },
+  motion: { shortMs: 140, longMs: 240, easing: [0.2, 0, 0, 1], entrance: { y: 10 } },
   ground: {
     texture: { name: 'dots', opacity: 0.16 },
     ornaments: [
@@ -75,17 +76,20 @@ export const light = defineTheme({
     corners: [14, 14, 14, 14],
     edge: { width: 1, color: '#ebe8df' },
     tilt: 0.6,
-    trims: (tint) => [
-      {
-        top: -5,
-        start: '50%',
-        marginStart: -17,
-        width: 34,
-        height: 10,
-        backgroundColor: translucent(tint, 0.2),
-        transform: [{ rotate: '-3deg' }],
-      },
-    ],
+    trims: (tint, isLoose) =>
+      !isLoose
+        ? []
+        : [
+            {
+              top: -5,
+              start: '50%',
+              marginStart: -17,
+              width: 34,
+              height: 10,
+              backgroundColor: translucent(tint, 0.2),
+              transform: [{ rotate: '-3deg' }],
+            },
+          ],
   },
   titleStroke: (w) => [
     {

@@ -41,7 +41,7 @@ export const newsprint = defineTheme({
   borderWidth: 1,
   iconWeight: 1.9,
   shadows: { card: '0 0 0 rgba(0, 0, 0, 0)', floating: `0 0 0 2px ${white}, 0 0 0 3px ${black}` },
-  motion: { shortMs: 0, longMs: 0, easing: [0, 0, 1, 1] },
+  motion: { shortMs: 0, longMs: 0, easing: [0, 0, 1, 1], entrance: {} },
   content: { table: { grid: '#767676' }, chart: { grid: '#bdbdbd' }, steps: { offBeat: '#d9d9d9' } },
   ground: {
     ornaments: [

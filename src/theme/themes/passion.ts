@@ -28,14 +28,15 @@ export const passion = defineTheme({
   palette,
   areaTints: ['#ff9887', '#ffab6b', '#ff9ab8', '#f0c060', '#f2a0dc', '#ff9d9d'],
   typeface: 'playfairDisplay',
-  radii: { control: 6, card: 14, sheet: 28, chip: 22 },
+  radii: { control: 8, card: 14, sheet: 28, chip: 22 },
   borderWidth: 1,
   iconWeight: 1.5,
   shadows: {
+    button: '0 4px 14px rgba(14, 0, 5, 0.5)',
     card: '0 8px 20px rgba(14, 0, 5, 0.5)',
     floating: '0 10px 30px rgba(14, 0, 5, 0.65), 0 0 26px rgba(255, 90, 70, 0.26)',
   },
-  motion: { shortMs: 240, longMs: 480, easing: [0.7, 0, 0.1, 1] },
+  motion: { shortMs: 240, longMs: 480, easing: [0.7, 0, 0.1, 1], entrance: { x: -28, turn: -3 } },
   content: { meter: { level: coral, peak: palette.text } },
   ground: {
     texture: { name: 'velvet', opacity: 0.3 },

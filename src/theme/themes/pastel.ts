@@ -55,8 +55,12 @@ export const pastel = defineTheme({
   radii: { control: 22, card: 26, sheet: 34, chip: 24 },
   borderWidth: 1.5,
   iconWeight: 2.1,
-  shadows: { card: '0 5px 14px rgba(176, 108, 186, 0.2)', floating: '0 10px 28px rgba(150, 52, 128, 0.32)' },
-  motion: { shortMs: 220, longMs: 380, easing: [0.3, 1.35, 0.55, 1] },
+  shadows: {
+    button: '0 3px 8px rgba(176, 108, 186, 0.28)',
+    card: '0 5px 14px rgba(176, 108, 186, 0.2)',
+    floating: '0 10px 28px rgba(150, 52, 128, 0.32)',
+  },
+  motion: { shortMs: 220, longMs: 380, easing: [0.3, 1.35, 0.55, 1], entrance: { scale: 0.82 } },
   content: { steps: { off: white, offBeat: '#efe6ff' }, chart: { fill: 'rgba(255, 150, 200, 0.3)' } },
   ground: {
     texture: { name: 'polka', opacity: 0.7 },

@@ -47,7 +47,7 @@ export const studio = defineTheme({
   borderWidth: 1,
   iconWeight: 1.7,
   shadows: { card: '0 0 0 rgba(0, 0, 0, 0)', floating: `0 0 26px ${translucent(signal, 0.3)}` },
-  motion: { shortMs: 80, longMs: 140, easing: [0.1, 0.9, 0.2, 1] },
+  motion: { shortMs: 80, longMs: 140, easing: [0.1, 0.9, 0.2, 1], entrance: { scale: 1.04 } },
   content: { steps: { playhead: amber }, waveform: { playhead: amber } },
   ground: {
     ornaments: [

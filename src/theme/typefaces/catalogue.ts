@@ -7,6 +7,8 @@ export interface Typeface {
   scale: number;
   /** Line height over font size, with room for the face's tallest and deepest letters. */
   leading: number;
+  /** How far its letters sit above the middle of their line, over font size. */
+  lift?: number;
   scripts: Script[];
   /** Too ornate for small print. */
   isDisplay?: boolean;
@@ -15,6 +17,7 @@ export interface Typeface {
 const catalogue = {
   kalam: {
     name: 'Kalam',
+    lift: 0.08,
     genre: 'hand',
     scale: 1.02,
     leading: 1.5,
@@ -103,6 +106,7 @@ const catalogue = {
   fraunces: { name: 'Fraunces', genre: 'serif', scale: 0.98, leading: 1.42, scripts: ['latin', 'turkish'] },
   playfairDisplay: {
     name: 'Playfair Display',
+    lift: -0.06,
     genre: 'serif',
     scale: 1.02,
     leading: 1.42,
@@ -111,6 +115,7 @@ const catalogue = {
   },
   newsreader: {
     name: 'Newsreader',
+    lift: 0.12,
     genre: 'serif',
     scale: 1.1,
     leading: 1.3,
@@ -125,6 +130,7 @@ const catalogue = {
   },
   courierPrime: {
     name: 'Courier Prime',
+    lift: 0.05,
     genre: 'mono',
     scale: 0.92,
     leading: 1.5,

@@ -63,6 +63,6 @@ export function fontName(face: TypefaceId, weight: Weight): string {
   return `${face}-${weight}`;
 }
 
-export function metricsOf(face: Face): Pick<Typeface, 'scale' | 'leading'> {
+export function metricsOf(face: Face): Pick<Typeface, 'scale' | 'leading' | 'lift'> {
   return face ? TYPEFACES[face] : SYSTEM_METRICS;
 }

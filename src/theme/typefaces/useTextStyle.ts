@@ -31,13 +31,19 @@ function fontStyle(face: Face, variant: TextVariant, script: Script, textScale: 
   };
 }
 
-/** The font of a variant, without colour. Pass `userText` to get a face that has all of its letters. */
-export function useTextStyle(variant: TextVariant, userText?: string): FontStyle {
+/** A variant's font, and the nudge that centres its letters beside an icon. */
+export function useLetters(variant: TextVariant, userText?: string): { font: FontStyle; nudge?: TextStyle } {
   const { lettering } = useLook();
   const script = userText ? scriptOf(userText) : lettering.script;
   const face = useLoadedFace(faceFor(lettering.typeface, script, variant));
-  return useMemo(
-    () => fontStyle(face, variant, script, lettering.textScale),
-    [face, variant, script, lettering.textScale],
-  );
+  return useMemo(() => {
+    const font = fontStyle(face, variant, script, lettering.textScale);
+    const translateY = Math.round(font.fontSize * (metricsOf(face).lift ?? 0));
+    return { font, nudge: translateY ? { transform: [{ translateY }] } : undefined };
+  }, [face, variant, script, lettering.textScale]);
+}
+
+/** The font of a variant, without colour. Pass `userText` to get a face that has all of its letters. */
+export function useTextStyle(variant: TextVariant, userText?: string): FontStyle {
+  return useLetters(variant, userText).font;
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Area } from '@/core/kinds/areas';
 import { useTheme } from '@/theme';
 import { AREA_ICONS } from './areaIcons';
+import { Entrance } from './Entrance';
 import { Glyph } from './Glyph';
 import { Picture } from './Picture';
 
@@ -12,7 +13,7 @@ export function EmptyDrawing({ area, icon }: { area?: Area; icon?: LucideIcon })
   const { emptyDrawing } = useTheme();
   const { x, y, size, turn, color } = emptyDrawing.emblem;
   return (
-    <View aria-hidden>
+    <Entrance aria-hidden>
       <Picture illustration={emptyDrawing} />
       <View
         className="absolute inset-0 items-center justify-center"
@@ -26,6 +27,6 @@ export function EmptyDrawing({ area, icon }: { area?: Area; icon?: LucideIcon })
       >
         <Glyph icon={icon ?? (area ? AREA_ICONS[area] : Sparkles)} size={size} color={color} />
       </View>
-    </View>
+    </Entrance>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, Text, type TextProps } from 'react-native';
 import { useTheme } from '@/theme';
 import { TEXT_VARIANTS, type TextVariant } from '@/theme/typefaces/lettering';
-import { useTextStyle } from '@/theme/typefaces/useTextStyle';
+import { useLetters } from '@/theme/typefaces/useTextStyle';
 import { toneColor, type Tone } from './tone';
 
 interface LabelProps extends TextProps {
@@ -22,7 +22,7 @@ export function Label({
   ...text
 }: LabelProps): ReactNode {
   const { colors } = useTheme();
-  const font = useTextStyle(
+  const { font, nudge } = useLetters(
     variant,
     userText && typeof text.children === 'string' ? text.children : undefined,
   );
@@ -33,7 +33,7 @@ export function Label({
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxGrowth}
       {...text}
       className={`${alignment} ${className}`}
-      style={[font, { color: toneColor(colors, tone) }, style]}
+      style={[font, nudge, { color: toneColor(colors, tone) }, style]}
     />
   );
 }

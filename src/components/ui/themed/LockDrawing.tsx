@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTheme } from '@/theme';
+import { Entrance } from './Entrance';
 import { Picture } from './Picture';
 
 /** How the theme shows that something is shut away. */
 export function LockDrawing({ scale }: { scale?: number }): ReactNode {
   return (
-    <View aria-hidden>
+    <Entrance aria-hidden>
       <Picture illustration={useTheme().lockDrawing} scale={scale} />
-    </View>
+    </Entrance>
   );
 }

@@ -10,6 +10,8 @@ interface SheetletProps extends ViewProps {
   seed?: string;
   area?: Area;
   selected?: boolean;
+  /** It lies above the screen: a dialog, a menu or a sheet. */
+  floating?: boolean;
 }
 
 const LEANS = [-1, 0.6, -0.45, 1, -0.7, 0.4, 0.8];
@@ -30,22 +32,32 @@ function cornerStyle({ corners }: CardMaterial, inset: number): ViewStyle {
 }
 
 /** A card in the theme's material. It brings no padding of its own. */
-export function Sheetlet({ seed, area, selected, style, children, ...view }: SheetletProps): ReactNode {
+export function Sheetlet({
+  seed,
+  area,
+  selected,
+  floating,
+  style,
+  children,
+  ...view
+}: SheetletProps): ReactNode {
   const { card, colors, areas, shadows } = useTheme();
-  const { surface, tint } = area ? areas[area] : { surface: colors.card, tint: colors.accent };
+  const { surface, tint } = area
+    ? areas[area]
+    : { surface: floating ? colors.sheet : colors.card, tint: colors.accent };
   const innerCorners = cornerStyle(card, card.edge.width);
   const material: ViewStyle = {
     ...cornerStyle(card, 0),
     backgroundColor: selected ? colors.selected : surface,
     borderWidth: card.edge.width,
     borderColor: selected ? colors.accent : card.edge.color,
-    boxShadow: shadows.card,
+    boxShadow: floating ? shadows.floating : shadows.card,
     ...(seed && card.tilt > 0 && { transform: [{ rotate: `${lean(seed) * card.tilt}deg` }] }),
   };
   return (
     <View {...view} style={[material, style]}>
       {card.texture && <TextureLayer texture={card.texture} cardCorners={innerCorners} />}
-      {card.trims?.(tint).map((trim, index) => (
+      {card.trims?.(tint, seed !== undefined).map((trim, index) => (
         <View key={index} style={[styles.trim, trim]} />
       ))}
       {children}
