@@ -2,7 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { openTestDevice, PASSWORD, type TestDevice } from '../../support/core';
-import { addNote, notePayload, noteTexts, pair } from '../../support/sync/notes';
+import { addNote, notePayload } from '../../support/library';
+import { noteTexts, pair } from '../../support/sync/steps';
 
 async function pairedOverTcp() {
   const [phone, laptop] = [await openTestDevice(), await openTestDevice()];
@@ -36,7 +37,7 @@ test('a lock that arrives by sync removes the plaintext from the disk', async ()
 
 test('the pairing and the address outlast a restart', async () => {
   const { phone, laptop } = await pairedOverTcp();
-  await addNote(laptop.workspace, 'Verse');
+  await addNote(laptop.workspace, '', 'Verse');
   await laptop.restart();
   await phone.restart();
   await laptop.workspace.sync.status();
@@ -46,7 +47,7 @@ test('the pairing and the address outlast a restart', async () => {
 
 test('a device whose key is gone takes a new identity, keeps its notes and pairs again', async () => {
   const { phone, laptop } = await pairedOverTcp();
-  await addNote(phone.workspace, 'Verse');
+  await addNote(phone.workspace, '', 'Verse');
   const { deviceId } = phone.device;
   await phone.ports.secrets.remove('sync-key');
   await phone.restart();

@@ -1,13 +1,11 @@
 import { expect, test } from 'vitest';
 import { PASSWORD } from '../../support/core';
-import { openFleet, type Member } from '../../support/sync/fleet';
-import { addNote, editNote, notePayload, noteTexts, textIn } from '../../support/sync/notes';
+import { openFleet } from '../../support/sync/fleet';
+import { addFolder, addNote, notePayload } from '../../support/library';
+import { editNote, noteTexts, textIn } from '../../support/sync/steps';
 
 const DAY_MS = 86_400_000;
 const NOTHING_MOVED = { sent: 0, received: 0, conflictIds: [], failure: null };
-
-const addFolder = ({ workspace }: Member, name: string) =>
-  workspace.library.createFolder({ area: 'notes', parentId: null, name });
 
 async function withSharedNote() {
   const opened = await openFleet();
@@ -72,10 +70,10 @@ test('a device away for 31 days revives nothing', async () => {
 
 test('an edit survives a delete made meanwhile, even of its folder', async () => {
   const { fleet, phone, laptop, note } = await withSharedNote();
-  const folder = await addFolder(phone, 'Songs');
-  await phone.workspace.library.move([note.id], folder.id);
+  const folder = await addFolder(phone.workspace, 'Songs');
+  await phone.workspace.library.move([note.id], folder);
   await fleet.sync(phone, laptop);
-  await phone.workspace.trash.add([folder.id]);
+  await phone.workspace.trash.add([folder]);
   await phone.workspace.trash.empty();
   await editNote(laptop.workspace, note.id, 'kept');
 
@@ -102,10 +100,10 @@ test('a note open in the editor while sync changes it keeps both texts', async (
 
 test('two folders moved into each other end up one inside the other', async () => {
   const { fleet, phone, laptop } = await openFleet();
-  const [low, high] = [(await addFolder(phone, 'A')).id, (await addFolder(phone, 'B')).id].sort() as [
-    string,
-    string,
-  ];
+  const [low, high] = [
+    await addFolder(phone.workspace, 'A'),
+    await addFolder(phone.workspace, 'B'),
+  ].sort() as [string, string];
   await fleet.sync(phone, laptop);
   await phone.workspace.library.move([low], high);
   await laptop.workspace.library.move([high], low);
@@ -150,11 +148,11 @@ test('a locked note opens elsewhere with the password that it was locked with', 
 
 test('what is written into a folder that was locked meanwhile ends up locked', async () => {
   const { fleet, phone, laptop } = await openFleet();
-  const folder = await addFolder(phone, 'Diary');
+  const folder = await addFolder(phone.workspace, 'Diary');
   await fleet.sync(phone, laptop);
   await phone.workspace.lock.setPassword(PASSWORD);
-  await phone.workspace.lock.lock([folder.id]);
-  const { id } = await addNote(laptop.workspace, 'Tuesday', 'rain', folder.id);
+  await phone.workspace.lock.lock([folder]);
+  const { id } = await addNote(laptop.workspace, 'Tuesday', 'rain', folder);
 
   await fleet.sync(laptop, phone);
   for (const { device } of [phone, laptop]) {

@@ -3,7 +3,8 @@ import { SEARCH_MS } from '@/core/sync/finder';
 import { CODE_LIFETIME_MS } from '@/core/sync/pairing';
 import { parseAddress, parseCode } from '@/core/sync/typed';
 import { openFleet, type Member } from '../../support/sync/fleet';
-import { addNote, noteTexts, shownCode } from '../../support/sync/notes';
+import { addNote } from '../../support/library';
+import { noteTexts, shownCode } from '../../support/sync/steps';
 
 const pairedWith = async ({ workspace }: Member) =>
   (await workspace.sync.status()).devices.map(({ name }) => name);

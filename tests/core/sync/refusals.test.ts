@@ -11,7 +11,8 @@ import { Peers } from '@/core/sync/peers';
 import { queueItem } from '@/core/sync/transfer/items';
 import { parseAddress } from '@/core/sync/typed';
 import { openFleet, type Member } from '../../support/sync/fleet';
-import { addNote, noteTexts, shownCode } from '../../support/sync/notes';
+import { addNote } from '../../support/library';
+import { noteTexts, shownCode } from '../../support/sync/steps';
 
 const statusOf = ({ workspace }: Member) => workspace.sync.status();
 const failureAt = async (member: Member) => (await statusOf(member)).results[0]?.failure?.code;

@@ -4,7 +4,8 @@ import { AppError } from '@/core/errors';
 import { SEARCH_MS } from '@/core/sync/finder';
 import { PASSWORD } from '../../support/core';
 import { openFleet, type Member } from '../../support/sync/fleet';
-import { addNote, editNote, noteTexts } from '../../support/sync/notes';
+import { addNote } from '../../support/library';
+import { editNote, noteTexts } from '../../support/sync/steps';
 
 const MIB = 1 << 20;
 const picture = (size: number) => new Uint8Array(randomBytes(size));
@@ -35,7 +36,7 @@ function midway(
 
 test('one tap syncs both ways, and tells both devices', async () => {
   const { fleet, phone, laptop } = await openFleet();
-  for (let index = 0; index < 450; index++) await addNote(phone.workspace, `Idea ${index}`);
+  for (let index = 0; index < 450; index++) await addNote(phone.workspace, '', `Idea ${index}`);
   const bytes = picture(2 * MIB + 17);
   const added = await laptop.addPicture('Harbour', bytes);
   const events = vi.fn();
@@ -80,7 +81,7 @@ test('a dropped link reports what was written, notes before media, and the next 
   const bytes = picture(3 * MIB);
   const added = await laptop.addPicture('Film', bytes);
   await laptop.addPicture('Photo', picture(1_000));
-  await addNote(laptop.workspace, 'Note');
+  await addNote(laptop.workspace, '', 'Note');
   network.cutAfter(2 * MIB);
 
   expect(await fleet.sync(phone, laptop)).toMatchObject({ received: 2, failure: { code: 'sync.dropped' } });
@@ -127,7 +128,7 @@ test.each(['altered', 'missing'])(
 
 test('a disk that fills up stops both devices with the cause', async () => {
   const { fleet, phone, laptop } = await openFleet();
-  await addNote(laptop.workspace, 'Note');
+  await addNote(laptop.workspace, '', 'Note');
   await laptop.addPicture('Film', picture(3 * MIB));
   const { open } = phone.ports.files;
   phone.ports.files.open = async (path, mode) => ({
@@ -154,7 +155,7 @@ test.each(['sender', 'receiver'])('the %s can cancel midway', async (side) => {
 
 test('a save made while its media arrives is kept beside the incoming text', async () => {
   const { fleet, network, phone, laptop } = await openFleet();
-  const { id } = await addNote(phone.workspace, 'Verse');
+  const { id } = await addNote(phone.workspace, '', 'Verse');
   await fleet.sync(phone, laptop);
   const source = await phone.addPicture('With film', picture(4 * MIB));
   const { payload } = await phone.workspace.items.get(source.id, 'note');

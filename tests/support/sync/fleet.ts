@@ -7,7 +7,8 @@ import { openDatabase } from '@/platform/node/database';
 import { createCrypto } from '@/platform/shared/crypto';
 import { ManualScheduler, memoryFiles, memorySecrets } from './memory';
 import { MemoryNetwork } from './network';
-import { notePayload, pair } from './notes';
+import { notePayload } from '../library';
+import { pair } from './steps';
 
 const real = createCrypto(nodeCrypto);
 export const quickCrypto: Crypto = {

@@ -5,7 +5,7 @@ import { isProtected } from '@/core/records/versions';
 import { metaValue } from '@/core/storage/meta';
 import { Peers } from '@/core/sync/peers';
 import { Fleet, type Member } from '../../../support/sync/fleet';
-import { textIn } from '../../../support/sync/notes';
+import { textIn } from '../../../support/sync/steps';
 import { Chance } from './chance';
 import { Ledger, type Seen } from './ledger';
 import { act, password } from './user';

@@ -2,7 +2,7 @@ import { hasCode } from '@/core/errors';
 import { bytesSource, uploadAttachment } from '@/core/media/upload';
 import { isProtected, LIVE, stateOf, TRASHED } from '@/core/records/versions';
 import type { Member } from '../../../support/sync/fleet';
-import { notePayload } from '../../../support/sync/notes';
+import { notePayload } from '../../../support/library';
 import type { Chance } from './chance';
 import type { Seen } from './ledger';
 

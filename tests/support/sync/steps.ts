@@ -1,15 +1,5 @@
 import type { Workspace } from '@/core/workspace/types';
-
-export function notePayload(text: string, attachmentIds: string[] = []) {
-  return {
-    doc: { type: 'doc', content: [{ type: 'paragraph', content: [{ type: 'text', text }] }] },
-    attachments: attachmentIds.map((id) => ({ id, kind: 'image' as const })),
-  };
-}
-
-export function addNote(workspace: Workspace, title: string, text = title, folderId: string | null = null) {
-  return workspace.items.create({ kind: 'note', folderId, title, payload: notePayload(text) });
-}
+import { notePayload } from '../library';
 
 export async function editNote(workspace: Workspace, id: string, text: string) {
   const { title, version } = await workspace.items.get(id, 'note');
