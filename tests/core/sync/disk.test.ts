@@ -1,8 +1,7 @@
-import fs from 'node:fs';
-import path from 'node:path';
 import { expect, test } from 'vitest';
 import { openTestDevice, PASSWORD, type TestDevice } from '../../support/core';
-import { addNote, notePayload } from '../../support/library';
+import { addEveryKind, expectEveryKind, SAMPLE_WORD } from '../../support/everyKind';
+import { addNote, filesHolding, notePayload } from '../../support/library';
 import { noteTexts, pair } from '../../support/sync/steps';
 
 async function pairedOverTcp() {
@@ -11,12 +10,26 @@ async function pairedOverTcp() {
   return { phone, laptop };
 }
 
-function filesHolding({ dataDir }: TestDevice, text: string) {
-  return fs.readdirSync(dataDir, { recursive: true, encoding: 'utf8' }).filter((name) => {
-    const file = path.join(dataDir, name);
-    return fs.statSync(file).isFile() && fs.readFileSync(file).includes(text);
-  });
+/** The device that was called ends a moment after the caller. */
+function idle({ workspace }: TestDevice) {
+  return expect.poll(async () => (await workspace.sync.status()).progress, { timeout: 30_000 }).toBeNull();
 }
+
+test('an item of every kind syncs, in the clear and locked', async () => {
+  const { phone, laptop } = await pairedOverTcp();
+  const items = await addEveryKind(phone.workspace);
+  expect(await laptop.workspace.sync.run()).toMatchObject([{ received: items.length, failure: null }]);
+  await expectEveryKind(laptop.workspace, items);
+
+  await phone.workspace.lock.setPassword(PASSWORD);
+  await phone.workspace.lock.lock(items.map(({ id }) => id));
+  const tablet = await openTestDevice();
+  await pair(phone.workspace, tablet.workspace);
+  await idle(phone);
+  expect(await tablet.workspace.sync.run()).toMatchObject([{ received: items.length, failure: null }]);
+  expect(filesHolding(tablet.dataDir, SAMPLE_WORD)).toEqual([]);
+  await expectEveryKind(tablet.workspace, items, PASSWORD);
+});
 
 test('a lock that arrives by sync removes the plaintext from the disk', async () => {
   const { phone, laptop } = await pairedOverTcp();
@@ -26,13 +39,13 @@ test('a lock that arrives by sync removes the plaintext from the disk', async ()
   await phone.workspace.items.create({ kind: 'note', folderId: folder.id, title: 'quokka title', payload });
   await laptop.workspace.sync.run();
   expect(await laptop.workspace.library.search({ text: 'quokka', limit: 9 })).toHaveLength(1);
-  expect(filesHolding(laptop, 'quokka').length).toBeGreaterThan(1);
+  expect(filesHolding(laptop.dataDir, 'quokka').length).toBeGreaterThan(1);
 
   await phone.workspace.lock.setPassword(PASSWORD);
   await phone.workspace.lock.lock([folder.id]);
-  await expect.poll(async () => (await phone.workspace.sync.status()).progress).toBeNull();
+  await idle(phone);
   expect(await laptop.workspace.sync.run()).toMatchObject([{ received: 2, failure: null }]);
-  expect(filesHolding(laptop, 'quokka')).toEqual([]);
+  expect(filesHolding(laptop.dataDir, 'quokka')).toEqual([]);
 });
 
 test('the pairing and the address outlast a restart', async () => {
