@@ -31,9 +31,10 @@ async function build() {
   const [code, style] = ['.js', '.css'].map((end) => outputFiles.find(({ path }) => path.endsWith(end)).text);
   // The page never closes its body, even in a string: the desktop's WebView shim would add a script there.
   const script = code.replaceAll('</body', String.raw`<\/body`);
+  const scriptSource = `'sha256-${createHash('sha256').update(script).digest('base64')}'`;
   const policy = [
     "default-src 'none'",
-    `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,
+    `script-src ${scriptSource}`,
     "style-src 'unsafe-inline'",
     'img-src data:',
     "base-uri 'none'",
@@ -48,7 +49,11 @@ async function build() {
   const sources = Object.keys(metafile.inputs).filter((file) => !file.includes('node_modules'));
   mkdirSync(join(root, 'build'), { recursive: true });
   writeFileSync(inputList, JSON.stringify([...sources, 'scripts/build-editor.mjs', 'package-lock.json']));
-  writeFileSync(output, `export const editorHtml = ${JSON.stringify(html)};\n`);
+  writeFileSync(
+    output,
+    `export const editorHtml = ${JSON.stringify(html)};\n` +
+      `export const editorScriptSource = ${JSON.stringify(scriptSource)};\n`,
+  );
 }
 
 if (!isFresh()) await build();
