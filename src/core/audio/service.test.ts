@@ -170,7 +170,9 @@ describe('under a lock', () => {
   it('a memo that never reaches its protected note becomes a locked recording', async () => {
     const device = await openTestDevice();
     const folderId = await lockedFolder(device, 'notes');
-    const takeId = await start(device, { folderId, itemId: await device.workspace.items.newId() });
+    const itemId = await device.workspace.items.newId();
+    const takeId = await start(device, { folderId, itemId });
+    await device.workspace.items.close(itemId);
     await sing(device, takeId);
     await device.workspace.audio.finishTake(takeId);
     expect(await recordings(device)).toMatchObject([{ locked: true, folderId: null, preview: null }]);

@@ -48,7 +48,12 @@ const Step = memo(function Step({ drum, index, on, heard, folded, onToggle }: St
           heard && { borderWidth: 3, borderColor: steps.playhead },
         ]}
       >
-        {on && <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: steps.onMark }} />}
+        {on && (
+          <View
+            className={`rounded-full ${heard ? 'h-6 w-6' : 'h-2.5 w-2.5'}`}
+            style={{ backgroundColor: steps.onMark }}
+          />
+        )}
         {!on && index % STEPS_PER_BEAT === 0 && (
           <Label aria-hidden variant="small" tone="soft">
             {format.number(beat + 1)}

@@ -2,7 +2,7 @@ import { History, Share } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button } from '@/components/ui';
+import { Button, IconButton } from '@/components/ui';
 import { reportError } from '@/components/ui/feedback';
 import { isEdited, totalLength, unedited, type Edits } from '@/core/audio/edits';
 import { safeFileName } from '@/core/media/names';
@@ -28,6 +28,12 @@ export function RecordingEditor({ editor }: { editor: ItemEditor<'recording'> })
   }
   const typed = useTypedTrim(edits.trim, totalLength(edits.kept), (trim) => edit({ trim }, 'typing'));
 
+  /** "Save trim" has to mean saved, so a tool does not wait for the autosave. */
+  function applyTool(next: Edits): void {
+    edit(next);
+    editor.flush().catch(reportError);
+  }
+
   function exportWav(): void {
     const name = safeFileName(editor.title || t('common.untitled'), 'wav');
     setExporting(true);
@@ -39,28 +45,34 @@ export function RecordingEditor({ editor }: { editor: ItemEditor<'recording'> })
   }
 
   return (
-    <EditorScreen editor={editor} actions={<HistoryButtons history={history} />}>
+    <EditorScreen
+      editor={editor}
+      actions={
+        <IconButton
+          icon={Share}
+          label={t('common.export')}
+          disabled={exporting}
+          aria-busy={exporting}
+          onPress={exportWav}
+        />
+      }
+    >
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="w-full max-w-3xl gap-4 self-center px-[18px] pb-8 pt-2"
       >
         <RecordingDeck itemId={editor.id} recording={editor.payload} onTrim={(trim) => edit({ trim })} />
         <TrimTimes typed={typed} />
-        <EditTools edits={edits} hasRange={!typed.error} onChange={edit} />
-        <View className="flex-row flex-wrap justify-between gap-3 border-t border-hairline pt-4">
+        <EditTools edits={edits} hasRange={!typed.error} onChange={applyTool} />
+        <View className="flex-row flex-wrap items-center border-t border-hairline pt-3">
+          <HistoryButtons history={history} />
           <Button
+            className="ms-auto"
             variant="quiet"
             icon={History}
             label={t('recordings.revert')}
             disabled={!isEdited(edits, durationMs)}
             onPress={() => edit(unedited(durationMs))}
-          />
-          <Button
-            variant="secondary"
-            icon={Share}
-            label={t('common.export')}
-            busy={exporting}
-            onPress={exportWav}
           />
         </View>
       </ScrollView>

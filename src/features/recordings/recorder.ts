@@ -57,7 +57,9 @@ async function record(take: LiveTake): Promise<boolean> {
   setState({ phase: 'starting', interrupted: false });
   try {
     if (await take.record()) {
-      setState({ phase: getState().interrupted ? 'paused' : 'recording' });
+      // It may have been interrupted, or have reached a limit, while the microphone opened.
+      if (getState().phase === 'starting') setState({ phase: 'recording' });
+      else take.pause();
       return true;
     }
     explainPermission('microphone');
