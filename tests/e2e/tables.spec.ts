@@ -85,6 +85,8 @@ test('a full table draws only what is in view, and says that it is full', async 
   await page.mouse.wheel(10_000, 30_000);
   await expect(cell(page, 'AX500')).toBeInViewport();
   expect(await page.getByRole('cell').count()).toBeLessThan(600);
+  for (let presses = 0; presses < 3; presses++) await page.keyboard.press('PageDown');
+  await expect(cell(page, 'A31')).toBeInViewport();
   await choose(page, 'Columns', 'Add column after');
   await expect(page.getByText('up to 500 rows and 50 columns')).toBeVisible();
 });

@@ -39,6 +39,7 @@ export function NoteEditor({ editor }: { editor: ItemEditor<'note'> }): ReactNod
     );
   }
 
+  const toolbar = <NoteToolbar link={link} inserts={inserts} />;
   // On a phone the toolbar is last, so it rides on the keyboard, under the thumb.
   return (
     <EditorScreen
@@ -46,14 +47,13 @@ export function NoteEditor({ editor }: { editor: ItemEditor<'note'> }): ReactNod
       actions={<UndoButtons link={link} />}
       onTitleDone={() => link.send({ type: 'focus' })}
     >
-      <View
-        className={`w-full max-w-4xl flex-1 self-center px-2.5 pt-1 ${isWide ? 'flex-col-reverse pb-5' : ''}`}
-      >
+      <View className={`w-full max-w-4xl flex-1 self-center px-2.5 pt-1 ${isWide ? 'pb-5' : 'pb-2.5'}`}>
         <Sheetlet style={{ flex: 1, padding: 8, backgroundColor: content.note.page }}>
+          {isWide && <View className="border-b border-hairline">{toolbar}</View>}
           <NotePage link={link} autofocus={isNew} />
         </Sheetlet>
-        <NoteToolbar link={link} inserts={inserts} />
       </View>
+      {!isWide && <View className="border-t border-hairline bg-navigation px-1.5">{toolbar}</View>}
       {overlays}
     </EditorScreen>
   );

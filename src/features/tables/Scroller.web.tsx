@@ -17,7 +17,9 @@ export function Scroller({
   const { isRtl } = useLook();
   const background = useTheme().content.table.header;
   const element = useRef<HTMLDivElement>(null);
-  useLayoutEffect(() => element.current?.scrollTo(isRtl ? -target.x : target.x, target.y), [target, isRtl]);
+  useLayoutEffect(() => {
+    element.current?.scrollTo(isRtl ? -target.x : target.x, target.y);
+  }, [target, isRtl]);
 
   return (
     <div

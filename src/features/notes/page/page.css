@@ -31,7 +31,7 @@ body {
 #page {
   position: fixed;
   inset: 0;
-  padding: 14px max(14px, (100% - 680px) / 2) 96px;
+  padding: clamp(14px, 3.5vw, 32px) max(14px, (100% - 680px) / 2) 96px;
   overflow: hidden auto;
   scrollbar-color: var(--scrollbar) transparent;
   scrollbar-width: thin;
