@@ -1,4 +1,3 @@
-import { t } from 'i18next';
 import debounce from 'lodash.debounce';
 import { createStore, type StoreApi } from 'zustand';
 import { reportError, toast } from '@/components/ui/feedback';
@@ -7,6 +6,7 @@ import { createQueue } from '@/core/jobs/queue';
 import type { Kind, PayloadOf } from '@/core/kinds';
 import type { Entry, Item } from '@/core/library/types';
 import { subscribe, workspace } from '@/device/connection';
+import { i18n } from '@/i18n';
 import { holdClose, onBackground } from '@/device/lifecycle';
 import type { ItemEditor } from './types';
 
@@ -92,7 +92,7 @@ export function createAutosave(opening: Opening): Autosave {
     const result = await workspace.items.save(id, version, { title, payload });
     version = result.version;
     store.setState({ attachments: result.attachments });
-    if (result.conflictId) toast(t('editor.keptBoth'));
+    if (result.conflictId) toast(i18n.t('editor.keptBoth'));
   }
 
   async function save(): Promise<void> {

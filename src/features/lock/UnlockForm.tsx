@@ -1,7 +1,7 @@
 import { Fingerprint } from 'lucide-react-native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, View } from 'react-native';
+import { AppState, View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui';
 import type { Credential } from '@/core/lock/types';
 import { releaseBiometricKey } from '@/device/biometrics';
@@ -17,8 +17,13 @@ export function UnlockForm({ onSubmit }: { onSubmit(credential: Credential): Pro
   const [password, setPassword] = useState('');
   const attempt = useAttempt();
 
-  const submit = (): Promise<void> =>
-    attempt.run(() => onSubmit({ password }).finally(() => setPassword('')));
+  const field = useRef<TextInput>(null);
+
+  async function submit(): Promise<void> {
+    await attempt.run(() => onSubmit({ password }));
+    setPassword('');
+    field.current?.focus();
+  }
   const askBiometrics = (): Promise<void> =>
     attempt.run(async () => {
       const biometricKey = await releaseBiometricKey(t('lock.unlock'));
@@ -32,6 +37,7 @@ export function UnlockForm({ onSubmit }: { onSubmit(credential: Credential): Pro
   return (
     <View className="gap-3">
       <PasswordField
+        ref={field}
         autoFocus={!biometrics}
         label={t('lock.password')}
         value={password}

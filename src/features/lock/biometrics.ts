@@ -1,6 +1,6 @@
-import { t } from 'i18next';
 import { biometricsAvailable, keepBiometricKey } from '@/device/biometrics';
 import { workspace } from '@/device/connection';
+import { i18n } from '@/i18n';
 import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
 
 export function useBiometricsAvailable(): boolean {
@@ -9,13 +9,13 @@ export function useBiometricsAvailable(): boolean {
 
 export async function disableBiometrics(): Promise<void> {
   await workspace.lock.disableBiometrics();
-  await keepBiometricKey(null, t('lock.biometrics'));
+  await keepBiometricKey(null, i18n.t('lock.biometrics'));
 }
 
 export async function enableBiometrics(password: string): Promise<void> {
   const key = await workspace.lock.enableBiometrics(password);
   try {
-    await keepBiometricKey(key, t('lock.biometrics'));
+    await keepBiometricKey(key, i18n.t('lock.biometrics'));
   } catch (error) {
     await disableBiometrics();
     throw error;

@@ -1,8 +1,8 @@
-import { t } from 'i18next';
 import { reportError, toast } from '@/components/ui/feedback';
 import { AppError } from '@/core/errors';
 import type { Credential } from '@/core/lock/types';
 import { workspace } from '@/device/connection';
+import { i18n } from '@/i18n';
 import { followJob } from '@/hooks/useJob';
 import { useLock } from '@/stores/lock';
 
@@ -110,8 +110,8 @@ export async function setLocked(ids: string[], locked: boolean): Promise<boolean
       return true;
     }
     const sharing = await withProgress(true, (jobId) => workspace.lock.lock(ids, jobId));
-    const titles = sharing.map(({ title }) => title || t('common.untitled')).join(', ');
-    if (titles) toast(t('lock.alsoHeldBy', { titles }));
+    const titles = sharing.map(({ title }) => title || i18n.t('common.untitled')).join(', ');
+    if (titles) toast(i18n.t('lock.alsoHeldBy', { titles }));
     return true;
   });
   return done ?? false;
