@@ -1,8 +1,8 @@
 import type { Theme } from './types';
 
-export type Variables = Record<`--${string}`, string | number>;
+type Variables = Record<`--${string}`, string | number>;
 
-export function prefixed(prefix: string, values: object): Variables {
+function prefixed(prefix: string, values: object): Variables {
   return Object.fromEntries(
     Object.entries(values).map(([name, value]) => [
       `--${prefix}-${name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`)}`,
