@@ -30,7 +30,8 @@ async function shareCopy({ name, mime }: SharedAs, write: (copy: File) => Promis
 /** Opens the share sheet, or saves the file on a desktop. It releases the URL: the caller must not. */
 export async function shareUrl(url: string, as: SharedAs): Promise<void> {
   try {
-    await shareCopy(as, (copy) => new File(url).copy(copy));
+    // What lies in the cache was written out for this URL alone, and may be too large to hold twice.
+    await shareCopy(as, (copy) => new File(url)[url.startsWith(Paths.cache.uri) ? 'move' : 'copy'](copy));
   } finally {
     await workspace.media.release(url);
   }

@@ -1,5 +1,4 @@
 import { MAX_TITLE_LENGTH } from '../library/types';
-import { safeFileName as withExtension } from '../media/names';
 
 const EXTENSION = /(?!^)\.[a-z0-9]{1,16}$/i;
 
@@ -15,5 +14,3 @@ export function titleFor(fileName: string, ending = ''): string {
   const stem = name.replace(EXTENSION, '').slice(0, MAX_TITLE_LENGTH - suffix.length);
   return stem.replace(/[\ud800-\udbff]$/, '') + suffix;
 }
-
-export const safeFileName = (name: string): string => withExtension(name, extensionOf(name));

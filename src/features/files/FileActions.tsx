@@ -9,7 +9,7 @@ import { exportFile, type OpenFile } from './openFile';
 export function FileActions({ file, children }: { file: OpenFile; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap justify-center gap-3 px-[18px] py-3">
+    <View className="flex-row flex-wrap justify-center gap-3 border-t border-hairline px-[18px] py-3">
       <Button
         variant="secondary"
         icon={ExternalLink}

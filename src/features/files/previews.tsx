@@ -86,7 +86,7 @@ export function TextPreview({ file }: PreviewProps): ReactNode {
   return (
     <ScrollView
       tabIndex={0}
-      contentContainerClassName="w-full max-w-3xl gap-3 self-center px-[18px] pb-4 pt-1"
+      contentContainerClassName="w-full max-w-3xl gap-3 self-center px-[18px] pb-4 pt-3"
     >
       <Sheetlet className="p-5">
         <Label userText selectable>

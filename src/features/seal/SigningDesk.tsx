@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Maximize2, Minimize2, Stamp } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { Button, IconButton, Label } from '@/components/ui';
 import { reportError } from '@/components/ui/feedback';
 import { fitInside } from '@/core/albums/pictures';
@@ -35,6 +35,7 @@ export function SigningDesk({ file, pdf, pages, signatures, onSealed }: SigningD
   const { t } = useTranslation();
   const { number } = useFormat();
   const { colors } = useTheme();
+  const window = useWindowDimensions();
   const [chosenId, setChosenId] = useState<string>();
   const [page, setPage] = useState(0);
   const [wanted, setWanted] = useState(FIRST_PLACEMENT);
@@ -67,9 +68,10 @@ export function SigningDesk({ file, pdf, pages, signatures, onSealed }: SigningD
     if (signature) setWanted(resized(placement, factor, signature.payload.box, size));
   }
 
+  // On a window that lies on its side the controls stand beside the page, to leave it the whole height.
+  const sideways = window.width > window.height;
   return (
-    <View className="flex-1 gap-2 pb-3">
-      <SignatureShelf signatures={signatures} chosenId={signature?.id} onChoose={setChosenId} />
+    <View className={`w-full max-w-5xl flex-1 gap-3 self-center pb-3 ${sideways ? 'flex-row' : ''}`}>
       <View
         className="mx-[18px] flex-1 items-center justify-center"
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
@@ -95,39 +97,46 @@ export function SigningDesk({ file, pdf, pages, signatures, onSealed }: SigningD
           </View>
         )}
       </View>
-      <Label variant="small" tone="soft" className="px-[18px] text-center">
-        {t('seal.placeHint')}
-      </Label>
-      <View className="flex-row flex-wrap items-center justify-center gap-x-6 gap-y-2 px-[18px]">
-        <Pager
-          label={t('seal.page', { current: number(page + 1), total: number(pages.length) })}
-          at={page}
-          total={pages.length}
-          onStep={(step) => setPage(page + step)}
-        />
-        <View className="flex-row">
-          <IconButton
-            icon={Minimize2}
-            label={t('seal.smaller')}
-            disabled={!signature}
-            onPress={() => resize(1 / SIZE_STEP)}
+      <ScrollView
+        className={`grow-0 ${sideways ? 'w-[360px]' : ''}`}
+        contentContainerClassName={`grow justify-center ${sideways ? 'gap-5' : 'gap-2'}`}
+      >
+        <Label variant="small" tone="soft" className="px-[18px] text-center">
+          {t('seal.placeHint')}
+        </Label>
+        <SignatureShelf signatures={signatures} chosenId={signature?.id} onChoose={setChosenId} />
+
+        <View className="flex-row flex-wrap items-center justify-center gap-x-6 gap-y-2 px-[18px]">
+          <Pager
+            label={t('seal.page', { current: number(page + 1), total: number(pages.length) })}
+            at={page}
+            total={pages.length}
+            onStep={(step) => setPage(page + step)}
           />
-          <IconButton
-            icon={Maximize2}
-            label={t('seal.larger')}
+          <View className="flex-row">
+            <IconButton
+              icon={Minimize2}
+              label={t('seal.smaller')}
+              disabled={!signature}
+              onPress={() => resize(1 / SIZE_STEP)}
+            />
+            <IconButton
+              icon={Maximize2}
+              label={t('seal.larger')}
+              disabled={!signature}
+              onPress={() => resize(SIZE_STEP)}
+            />
+          </View>
+          <Button
+            icon={Stamp}
+            label={t('seal.seal')}
+            className="min-w-44"
             disabled={!signature}
-            onPress={() => resize(SIZE_STEP)}
+            busy={seal.isPending}
+            onPress={() => signature && seal.mutate(signature.id, { onSuccess: openCopy })}
           />
         </View>
-        <Button
-          icon={Stamp}
-          label={t('seal.seal')}
-          className="min-w-44"
-          disabled={!signature}
-          busy={seal.isPending}
-          onPress={() => signature && seal.mutate(signature.id, { onSuccess: openCopy })}
-        />
-      </View>
+      </ScrollView>
     </View>
   );
 }
