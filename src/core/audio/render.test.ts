@@ -17,7 +17,10 @@ async function takeOf(seconds, sampleAt, rate = RATE) {
   const reader = {
     size: bytes.length,
     bytesRead: 0,
-    read: async (offset, length) => ((reader.bytesRead += length), bytes.subarray(offset, offset + length)),
+    read: async (offset, length) => (
+      (reader.bytesRead += length),
+      new Uint8Array(bytes.subarray(offset, offset + length))
+    ),
     close: async () => {},
   };
   const recording = await salvageTake('take', reader, scheduler);

@@ -7,7 +7,7 @@ import type { Recording } from './recording';
 import { CHUNK_FRAMES, readFrames } from './stored';
 import { BYTES_PER_FRAME, bytesOf, WAV_HEADER_BYTES, wavHeader } from './wav';
 
-/** Frames `start` to `end` of the mix, cut and faded. They may be the reader's own bytes: never change them. */
+/** Frames `start` to `end` of the mix, cut and faded. */
 async function* mixChunks(
   take: BlobReader,
   mix: Mix,
@@ -18,10 +18,8 @@ async function* mixChunks(
     const last = Math.min(end, piece.end);
     for (let from = Math.max(start, piece.start); from < last; from += CHUNK_FRAMES) {
       const to = Math.min(last, from + CHUNK_FRAMES);
-      const stored = await readFrames(take, piece.takeStart + from - piece.start, to - from);
-      const ramps = overlapping(mix.ramps, from, to);
-      const samples = ramps.length > 0 ? stored.slice() : stored;
-      for (const ramp of ramps) {
+      const samples = await readFrames(take, piece.takeStart + from - piece.start, to - from);
+      for (const ramp of overlapping(mix.ramps, from, to)) {
         for (let frame = Math.max(from, ramp.start); frame < Math.min(to, ramp.end); frame++) {
           samples[frame - from] = Math.round(samples[frame - from]! * rampGain(ramp, frame));
         }
@@ -50,15 +48,30 @@ export async function measureGain(take: BlobReader, recording: Recording): Promi
   return normalGain(loudest);
 }
 
-/** Looks samples up in a table of all 65,536 results, which is quicker than multiplying and rounding. */
-function amplifier(gain: number): (samples: Int16Array) => Int16Array {
-  if (gain === 1) return (samples) => samples;
-  const table = Int16Array.from({ length: 1 << 16 }, (_, bits) => Math.round(((bits << 16) >> 16) * gain));
-  return (samples) => {
-    const amplified = new Int16Array(samples.length);
-    for (let at = 0; at < samples.length; at++) amplified[at] = table[samples[at]! & 0xffff]!;
-    return amplified;
-  };
+/** What each of the 65,536 samples becomes: looking one up is quicker than multiplying and rounding. */
+function gainTable(gain: number): Int16Array {
+  return Int16Array.from({ length: 1 << 16 }, (_, bits) => Math.round(((bits << 16) >> 16) * gain));
+}
+
+function amplify(samples: Int16Array, table: Int16Array): void {
+  const bits = new Uint16Array(samples.buffer, samples.byteOffset, samples.length);
+  for (let at = 0, { length } = bits; at < length; at++) bits[at] = table[bits[at]!]!;
+}
+
+/** Has the next chunk read from the disk while this one is worked on and sent. */
+async function* readingAhead<Chunk>(chunks: AsyncGenerator<Chunk>): AsyncGenerator<Chunk> {
+  let next = chunks.next();
+  let settled: Promise<unknown> = Promise.resolve();
+  try {
+    for (let chunk = await next; !chunk.done; chunk = await next) {
+      next = chunks.next();
+      // A failure is thrown when its chunk is due, or not at all if the reader has left by then.
+      settled = next.catch(() => undefined);
+      yield chunk.value;
+    }
+  } finally {
+    await settled;
+  }
 }
 
 interface Rendering {
@@ -76,7 +89,7 @@ export function renderWav(
 ): Media {
   const mix = planMix(edits, sampleRate);
   const size = WAV_HEADER_BYTES + mix.frames * BYTES_PER_FRAME;
-  const amplify = amplifier(gain);
+  const table = gain === 1 ? null : gainTable(gain);
 
   async function* stream(start = 0, end = size): AsyncGenerator<Uint8Array> {
     if (start < WAV_HEADER_BYTES) yield wavHeader(sampleRate, mix.frames).subarray(start, end);
@@ -86,8 +99,9 @@ export function renderWav(
     let position = WAV_HEADER_BYTES + firstFrame * BYTES_PER_FRAME;
     const take = await openTake();
     try {
-      for await (const samples of mixChunks(take, mix, firstFrame, endFrame)) {
-        yield bytesOf(amplify(samples)).subarray(Math.max(0, start - position), end - position);
+      for await (const samples of readingAhead(mixChunks(take, mix, firstFrame, endFrame))) {
+        if (table) amplify(samples, table);
+        yield bytesOf(samples).subarray(Math.max(0, start - position), end - position);
         position += samples.byteLength;
         await scheduler.breathe();
       }

@@ -14,6 +14,7 @@ export async function readSampleRate(take: BlobReader): Promise<number> {
   return sampleRateOf(await readExactly(take, 0, WAV_HEADER_BYTES));
 }
 
+/** Every read makes new bytes, so the caller may change them in place. */
 export async function readFrames(take: BlobReader, start: number, frames: number): Promise<Int16Array> {
   return samplesOf(
     await readExactly(take, WAV_HEADER_BYTES + start * BYTES_PER_FRAME, frames * BYTES_PER_FRAME),
