@@ -15,7 +15,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/{platform,routes}/**/*.phone.test.{ts,tsx}'],
+    testMatch: ['<rootDir>/tests/**/*.phone.test.{ts,tsx}'],
     modulePathIgnorePatterns: ['<rootDir>/dist'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': 'babel-jest' },

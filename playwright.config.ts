@@ -3,6 +3,7 @@ import type { Fixtures } from './tests/e2e/harness';
 import { browserOptions } from './tests/e2e/support/browser';
 
 export default defineConfig<Pick<Fixtures, 'size'>>({
+  testMatch: '*.spec.ts',
   fullyParallel: true,
   workers: Number(process.env.E2E_WORKERS) || '50%',
   forbidOnly: Boolean(process.env.CI),

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { expo, fromRoot, root, run } from './run.mjs';
+import { EXPO_CLI, fromRoot, node, root } from './run.mjs';
 import { whenStale } from './stale.mjs';
 
 /** Compiled for each machine, so they cannot be bundled. They are all that the packed app depends on. */
@@ -17,8 +17,7 @@ const PDFJS_FILES = {
 
 /** Makes what the app's source imports or fetches: the note editor's page, and pdf.js's own files. */
 export async function generate() {
-  if (fs.existsSync(fromRoot('scripts/build-editor.mjs')))
-    run(process.execPath, ['scripts/build-editor.mjs']);
+  node('scripts/build-editor.mjs');
   await whenStale('public/pdfjs', ['package-lock.json', 'scripts/lib/build.mjs'], () => {
     for (const [source, target] of Object.entries(PDFJS_FILES)) {
       fs.cpSync(fromRoot('node_modules/pdfjs-dist', source), fromRoot('public/pdfjs', target), {
@@ -33,7 +32,7 @@ export async function buildDesktop() {
   await whenStale(
     'dist/web',
     [...SHARED_INPUTS, ...CONFIGURATION, 'app', 'assets', 'public', 'global.css'],
-    () => expo(['export', '--platform', 'web', '--output-dir', 'dist/web']),
+    () => node(EXPO_CLI, 'export', '--platform', 'web', '--output-dir', 'dist/web'),
   );
   await whenStale('dist/cli.mjs', [...SHARED_INPUTS, 'desktop'], async () => {
     const { build } = await import('esbuild');

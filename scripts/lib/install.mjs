@@ -17,7 +17,7 @@ function isInstalled() {
 
 /** Installs the locked dependencies unless they are all there. */
 export function install() {
-  // The flags undo what an outer `npm install --global` or `--omit=dev` passes down.
-  if (!isInstalled())
-    npm(['ci', '--include=dev', '--global=false', '--prefix', fromRoot(), '--no-audit', '--no-fund']);
+  if (isInstalled()) return;
+  // The flags undo what an outer `npm install --global` or `npm pack --dry-run` passes down.
+  npm('ci', '--include=dev', '--global=false', '--dry-run=false', `--prefix=${fromRoot()}`, '--no-audit', '--no-fund');
 }

@@ -7,36 +7,46 @@ export const root = fileURLToPath(new URL('../..', import.meta.url));
 /** @param {string[]} segments */
 export const fromRoot = (...segments) => path.join(root, ...segments);
 
+export const EXPO_CLI = fromRoot('node_modules/expo/bin/cli');
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /**
- * Runs a program in the project's root, and ends this process if it fails. Its output goes to stderr,
- * which leaves stdout to the app's URL and to `npm pack`.
+ * Runs a program in the project's root, and tells whether it succeeded.
  * @param {string} program
  * @param {string[]} args
- * @param {Record<string, string | undefined>} [env]
+ * @returns {boolean}
  */
-export function run(program, args, env = {}) {
-  const { status, error } = spawnSync(program, args, {
-    cwd: root,
-    stdio: ['inherit', 2, 2],
-    env: { ...process.env, ...EXPO_ENV, ...env },
-  });
+function tryRun(program, args) {
+  const { status, error } = spawnSync(program, args, { cwd: root, stdio: 'inherit', env: { ...process.env, ...EXPO_ENV } });
   if (error) throw error;
-  if (status !== 0) process.exit(status ?? 1);
+  return status === 0;
+}
+
+/**
+ * Ends this process if the program fails.
+ * @param {string} program
+ * @param {string[]} args
+ */
+export function run(program, args) {
+  if (!tryRun(program, args)) process.exit(1);
+}
+
+/** @param {string[]} args */
+export function node(...args) {
+  run(process.execPath, args);
 }
 
 /**
  * @param {string[]} args
- * @param {Record<string, string | undefined>} [env]
+ * @returns {boolean}
  */
-export function npm(args, env) {
+export function tryNpm(args) {
   const cli = process.env.npm_execpath;
   if (!cli) throw new Error('Run this script through npm.');
-  run(process.execPath, [cli, ...args], env);
+  return tryRun(process.execPath, [cli, ...args]);
 }
 
 /** @param {string[]} args */
-export function expo(args) {
-  run(process.execPath, [fromRoot('node_modules/expo/bin/cli'), ...args]);
+export function npm(...args) {
+  if (!tryNpm(args)) process.exit(1);
 }

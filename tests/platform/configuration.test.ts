@@ -18,7 +18,7 @@ beforeAll(() => {
   config = JSON.parse(execFileSync(process.execPath, args, { env, encoding: 'utf8' }));
   infoPlist = config._internal.modResults.ios.infoPlist;
   manifest = config._internal.modResults.android.manifest.manifest;
-}, 120_000);
+});
 
 /** Gradle adds these to the app's own. */
 function libraryPermissions() {

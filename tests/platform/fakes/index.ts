@@ -18,6 +18,9 @@ jest.mock('../../../node_modules/expo-secure-store/build/ExpoSecureStore', () =>
     canUseBiometricAuthentication: () => false,
   };
 });
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-audio-api', () => jest.requireActual('react-native-audio-api/mock'));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 jest.mock('react-native-quick-crypto', () => {
   const crypto = jest.requireActual('node:crypto');
