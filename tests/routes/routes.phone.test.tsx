@@ -1,19 +1,27 @@
 // Every route, drawn as on a phone, over the real core and the phone's own ports.
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { importFile } from '@/core/files/import';
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AREAS } from '@/core/kinds/areas';
-import { bytesSource } from '@/core/media/upload';
+import { bytesSource, uploadAttachment } from '@/core/media/upload';
 import { workspace } from '@/device/connection';
 import { AREA_UI } from '@/features/areas/registry';
 import { i18n } from '@/i18n';
+import { phrases, seedRecording } from '../support/audio';
 
-const PATIENCE = { timeout: 60_000 };
+const PATIENCE = { timeout: Number(process.env.PAT) || 60_000 };
 const find = (role: string, name: string | RegExp) => screen.findAllByRole(role, { name }, PATIENCE);
 
 function show(initialUrl: string) {
   renderRouter('./app', { initialUrl });
   // The router's helper fakes them, but the core and its queries wait on real ones.
   jest.useRealTimers();
+}
+
+async function importedFile(kind: string) {
+  const [extension, mime] = { image: ['png', 'image/png'], video: ['mp4', 'video/mp4'], file: ['pdf', 'application/pdf'] }[kind]!;
+  const { id, size } = await uploadAttachment(workspace.media, bytesSource(new Uint8Array(8)), { extension: extension! });
+  const picture = { width: 4, height: 3, thumbnailId: id, renditionId: null };
+  const video = kind === 'video' ? { codec: null, durationMs: 1000 } : null;
+  return { attachmentId: id, extension, mime, size, picture, video, albumIds: [], receipt: null };
 }
 
 it('starts with the first-launch steps', async () => {
@@ -43,14 +51,27 @@ describe('after the first launch', () => {
     await find('header', title);
   });
 
-  const blanks = Object.entries(AREA_UI).flatMap(([area, { kinds }]) =>
-    Object.entries(kinds).flatMap(([kind, ui]) => (ui.blank && ui.Editor ? [{ area, kind, blank: ui.blank }] : [])),
+  const editors = Object.entries(AREA_UI).flatMap(([area, { kinds }]) =>
+    Object.entries(kinds).flatMap(([kind, ui]) => (ui.Editor ? [{ area, kind, blank: ui.blank }] : [])),
   );
 
-  it.each(blanks)('opens a $kind from its card', async ({ area, kind, blank }) => {
-    await workspace.items.create({ kind, folderId: null, title: `My ${kind}`, payload: blank() } as never);
+  it.each(editors)('opens a $kind from its card', async ({ area, kind, blank }) => {
+    const title = `My ${kind}`;
+    if (kind === 'recording') await seedRecording(workspace, title, phrases(1, 8000), { sampleRate: 8000 });
+    else await workspace.items.create({ kind, folderId: null, title, payload: blank?.() ?? (await importedFile(kind)) } as never);
     show(`/library/${area}`);
-    fireEvent.press((await find('button', `My ${kind}`))[0]!);
-    await screen.findByDisplayValue(`My ${kind}`, {}, PATIENCE);
+    fireEvent.press((await find('button', title))[0]!);
+    await screen.findByDisplayValue(title, {}, PATIENCE);
+  });
+
+  it('says that a missing item is gone', async () => {
+    show(`/item/note/${await workspace.items.newId()}`);
+    await screen.findByText(i18n.t('core.errors.gone'), {}, PATIENCE);
+  });
+
+  it('refuses to record without the microphone, and offers the settings', async () => {
+    show('/library/recordings');
+    fireEvent.press((await find('button', 'New recording'))[0]!);
+    await find('button', 'Open settings');
   });
 });

@@ -1,6 +1,7 @@
 // Stand-ins for native code. Where a library has JavaScript of its own, that runs, and only the module
 // beneath it is replaced. expo-file-system and the audio engine bring their own.
 import { NativeModules } from 'react-native';
+import './views';
 import { RNZeroconf, TcpSockets } from './sockets';
 
 Object.assign(NativeModules, { RNZeroconf, TcpSockets });
@@ -18,9 +19,6 @@ jest.mock('../../../node_modules/expo-secure-store/build/ExpoSecureStore', () =>
     canUseBiometricAuthentication: () => false,
   };
 });
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-audio-api', () => jest.requireActual('react-native-audio-api/mock'));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 jest.mock('react-native-quick-crypto', () => {
   const crypto = jest.requireActual('node:crypto');
