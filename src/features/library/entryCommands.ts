@@ -1,7 +1,7 @@
-import { t } from 'i18next';
 import { reportError, toast } from '@/components/ui/feedback';
 import type { Entry } from '@/core/library/types';
 import { workspace } from '@/device/connection';
+import { i18n } from '@/i18n';
 import { withGrants } from '../lock/grants';
 
 type EntryRef = Pick<Entry, 'id' | 'protected'>;
@@ -34,6 +34,10 @@ export function restoreEntries(entries: EntryRef[]): Promise<boolean> {
 
 export async function trashEntries(entries: EntryRef[]): Promise<boolean> {
   const done = await attempt(entries, (ids) => workspace.trash.add(ids));
-  if (done) toast(t('library.trashed'), { label: t('common.undo'), onPress: () => restoreEntries(entries) });
+  if (done)
+    toast(i18n.t('library.trashed'), {
+      label: i18n.t('common.undo'),
+      onPress: () => restoreEntries(entries),
+    });
   return done;
 }

@@ -1,5 +1,5 @@
-import i18next from 'i18next';
 import { toAppError } from '@/core/errors';
+import { i18n } from '@/i18n';
 import type { Action } from '../types';
 import { useFeedback, type Question } from './store';
 
@@ -28,7 +28,7 @@ export function clearFeedback(): void {
 export function errorMessage(error: unknown): string {
   const { code, details } = toAppError(error);
   // Codes are made at run time, so the catalogue's types cannot vouch for them.
-  const translate = i18next.t as (keys: string[], values: object) => string;
+  const translate = i18n.t as (keys: string[], values: object) => string;
   return translate([code.replace('.', '.errors.'), 'core.errors.unexpected'], { cause: code, ...details });
 }
 
