@@ -38,6 +38,9 @@
       [dir='auto']:not(.user-text, input, textarea) {
         direction: inherit;
       }
+      button {
+        text-align: inherit;
+      }
       .user-text {
         text-align: -webkit-match-parent;
         text-align: match-parent;

@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { Languages, Palette, RefreshCw, SunMoon, Trash2 } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListRow, Screen, SectionHeading, Sheet, Sheetlet } from '@/components/ui';
+import { ListRow, Screen, SectionHeading, Sheet, Sheetlet } from '@/components/ui';
 import { LANGUAGES } from '@/i18n/languages';
 import { BackupSettings } from '../backup/BackupSettings';
 import { LockSettings } from '../lock/LockSettings';
 import { PurchaseOffer } from '../purchase/PurchaseOffer';
 import { choose } from './choose';
+import { FollowSwitch } from './FollowSwitch';
 import { LanguagePicker } from './LanguagePicker';
 import { StorageSummary } from './StorageSummary';
 import { ThemePicker } from './ThemePicker';
@@ -16,7 +17,7 @@ import { useChoices } from './useChoices';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { language, followsSystem, followsTheme } = useChoices();
+  const { language, themeId, typeface, followsSystem, followsTheme } = useChoices();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
 
   return (
@@ -36,24 +37,20 @@ export function SettingsScreen(): ReactNode {
 
       <SectionHeading>{t('settings.theme')}</SectionHeading>
       <ThemePicker />
-      <Button
-        variant="quiet"
+      <FollowSwitch
         icon={SunMoon}
-        className="self-start"
         label={t('settings.followSystem')}
-        disabled={followsSystem}
-        onPress={() => choose({ theme: null })}
+        isOn={followsSystem}
+        onPress={() => choose({ theme: followsSystem ? themeId : null })}
       />
 
       <SectionHeading>{t('settings.typeface')}</SectionHeading>
       <TypefacePicker />
-      <Button
-        variant="quiet"
+      <FollowSwitch
         icon={Palette}
-        className="self-start"
         label={t('settings.followTheme')}
-        disabled={followsTheme}
-        onPress={() => choose({ typeface: null })}
+        isOn={followsTheme}
+        onPress={() => choose({ typeface: followsTheme ? typeface : null })}
       />
 
       <SectionHeading>{t('settings.storage')}</SectionHeading>
