@@ -200,6 +200,7 @@ test('the keyboard walks cards and menus, and a dialog keeps and returns the foc
   await keyboard.press('Shift+Tab');
   await keyboard.press('Delete');
   await expect(page.getByRole('article')).toHaveText([/Newer/]);
+  await expect(button(page, 'Newer')).toBeFocused();
 });
 
 test('a swipe sends a card to the trash, and a short one does not', async ({ launch }) => {
@@ -273,4 +274,20 @@ test('an address that leads nowhere offers a way back', async ({ app, app: { pag
   await expect(page.getByText('This page does not exist')).toBeVisible();
   await button(page, 'Home').click();
   await expect(page.getByRole('heading', { name: 'Recent' })).toBeVisible();
+});
+
+test('on a full disk, a rename says why it failed and keeps what was typed', async ({
+  app,
+  app: { page },
+}) => {
+  await addNote(app, 'Harbour');
+  await app.open('/library/notes');
+  await choose(page, 'Harbour', 'Rename');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Harbour song');
+  await app.setFreeBytes(0);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText(/full|space/);
+  await app.setFreeBytes(null);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Harbour song')).toBeVisible();
 });

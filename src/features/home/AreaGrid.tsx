@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Glyph, Label, Sheetlet, Touchable, useTextScale } from '@/components/ui';
+import { Glyph, Label, Sheetlet, Touchable } from '@/components/ui';
 import { AREAS } from '@/core/kinds/areas';
 import { useFormat } from '@/i18n/useFormat';
 import { useTheme } from '@/theme';
@@ -23,8 +23,8 @@ export function AreaGrid({ width }: { width: number }): ReactNode {
   const { areas } = useTheme();
   const format = useFormat();
   const counts = useAreaCounts();
-  const textScale = useTextScale();
-  const columns = STEPS.find(({ from }) => width / textScale >= from)?.columns ?? 2;
+
+  const columns = STEPS.find(({ from }) => width >= from)?.columns ?? 2;
   return (
     <View className="flex-row flex-wrap">
       {AREAS.map((area) => {

@@ -3,7 +3,7 @@ import { Settings, Trash2 } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { IconButton, Screen, useIsWide } from '@/components/ui';
+import { IconButton, Screen, useIsWide, useTextScale } from '@/components/ui';
 import { useFormat } from '@/i18n/useFormat';
 import { RAIL_WIDTH } from '../navigation/SideRail';
 import { useBackAction } from '../navigation/useBackAction';
@@ -22,7 +22,7 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { locale } = useFormat();
   const isWide = useIsWide();
-  const width = useWindowDimensions().width - (isWide ? RAIL_WIDTH : 0);
+  const width = (useWindowDimensions().width - (isWide ? RAIL_WIDTH : 0)) / useTextScale();
   const [search, setSearch] = useState('');
   useBackAction(search ? () => setSearch('') : undefined);
   const now = new Date();

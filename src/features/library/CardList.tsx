@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { webProps } from '@/components/ui';
+import { useTextScale } from '@/components/ui';
 import type { Entry } from '@/core/library/types';
-import { useFormat } from '@/i18n/useFormat';
-import { cardId } from './EntryCard';
 import { columnsFor, GUTTER } from './columns';
+import { useCardKeys } from './useCardKeys';
 import type { Selection } from './useSelection';
 
 interface CardListProps {
@@ -29,34 +28,16 @@ export function CardList({
   onEndReached,
   onDelete,
 }: CardListProps): ReactNode {
-  const { isRtl } = useFormat();
   const [width, setWidth] = useState(0);
-  const columns = columnsFor(width, layout);
-
-  // Recycled cells are in no order in the page, so the arrow keys follow the data.
-  function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
-    const index = entries?.findIndex((entry) => cardId(entry) === (event.target as HTMLElement).id) ?? -1;
-    const focused = entries?.[index];
-    if (!focused) return;
-    const forward = isRtl ? -1 : 1;
-    const step = { ArrowDown: columns, ArrowUp: -columns, ArrowRight: forward, ArrowLeft: -forward }[
-      event.key
-    ];
-    const next = step && entries[index + step];
-    if (next) document.getElementById(cardId(next))?.focus();
-    else if (event.key === 'Escape') selection?.end();
-    else if (event.key === 'Delete' || event.key === 'Backspace')
-      onDelete?.(selection?.entries.length ? selection.entries : [focused]);
-    else return;
-    event.preventDefault();
-  }
+  const columns = columnsFor(width / useTextScale(), layout);
+  const keys = useCardKeys(entries ?? [], columns, selection, onDelete);
 
   return (
     // A screen under an editor measures zero on the web; its list must keep its place.
     <View
       className="flex-1"
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
-      {...webProps({ onKeyDown })}
+      {...keys}
     >
       {entries?.length === 0 && <ScrollView contentContainerClassName="grow pb-20">{empty}</ScrollView>}
       {width > 0 && entries?.length ? (

@@ -1,7 +1,7 @@
 import { Plus } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Glyph, IconButton, Label, Touchable, useIsWide } from '@/components/ui';
+import { Glyph, IconButton, Label, Touchable, useControlStyle, useIsWide } from '@/components/ui';
 import { tap } from '@/device/haptics';
 import { useTheme } from '@/theme';
 import type { CreateAction } from '../areas/types';
@@ -15,6 +15,7 @@ export function CreateButton({
   labelled?: boolean;
 }): ReactNode {
   const { shadows } = useTheme();
+  const edge = useControlStyle(true);
   const showLabel = useIsWide() || labelled;
   const [main, ...others] = actions;
   if (!main) return null;
@@ -40,7 +41,7 @@ export function CreateButton({
           main.run();
         }}
         className={`h-[60px] min-w-[60px] shrink flex-row items-center justify-center gap-2 rounded-card bg-accent ${showLabel ? 'px-5' : ''}`}
-        style={{ boxShadow: shadows.floating }}
+        style={[edge, { boxShadow: shadows.floating }]}
       >
         <Glyph icon={showLabel ? main.icon : Plus} size={24} tone="onAccent" />
         {showLabel && (

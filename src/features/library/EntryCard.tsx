@@ -5,6 +5,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { Glyph, IconButton, Sheetlet, Touchable, webProps } from '@/components/ui';
 import type { Entry } from '@/core/library/types';
 import { openItem } from '../editor/navigation';
+import { cardId } from './useCardKeys';
 import { contextMenuProps, type OpenMenu } from './useEntryMenu';
 import { useEntryLabel } from './useEntryTitle';
 import type { Selection } from './useSelection';
@@ -17,8 +18,6 @@ interface EntryCardProps {
   onMenu: OpenMenu;
   children: ReactNode;
 }
-
-export const cardId = (entry: Entry): string => `entry-${entry.id}`;
 
 export function EntryCard({ entry, tile, selection, onMenu, children }: EntryCardProps): ReactNode {
   const { t } = useTranslation();

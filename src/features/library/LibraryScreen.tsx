@@ -127,7 +127,8 @@ export function LibraryScreen({ area, folderId }: { area: Area; folderId: string
       </View>
       {naming && <NewFolderDialog area={area} parentId={folderId} onClose={() => setNaming(false)} />}
       {folderActions.overlays}
-      {folderMenu.overlays}
+      {/* A subfolder's dialog goes with it, when its parent locks again. */}
+      {folders.some(({ id }) => id === folderMenu.entry?.id) && folderMenu.overlays}
     </Screen>
   );
 }

@@ -26,6 +26,7 @@ export function useEntryActions(
   const [dialog, setDialog] = useState<'rename' | 'move' | null>(null);
   const close = (): void => setDialog(null);
   const [first] = entries;
+  if (dialog && !first) close();
   const allLocked = entries.length > 0 && entries.every((entry) => entry.locked);
 
   async function toggleLock(): Promise<void> {

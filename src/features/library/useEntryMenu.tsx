@@ -9,6 +9,7 @@ export type OpenMenu = (entry: Entry, anchor: Anchor) => void;
 /** One menu for all the cards of a screen. `adapt` changes what it offers for an entry. */
 export function useEntryMenu(adapt?: (standard: MenuEntry[], entry: Entry) => MenuEntry[]): {
   open: OpenMenu;
+  entry: Entry | undefined;
   overlays: ReactNode;
 } {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export function useEntryMenu(adapt?: (standard: MenuEntry[], entry: Entry) => Me
   const { menu, overlays } = useEntryActions(target ? [target.entry] : []);
   return {
     open: (entry, anchor) => setTarget({ entry, anchor }),
+    entry: target?.entry,
     overlays: (
       <>
         {target?.anchor && (

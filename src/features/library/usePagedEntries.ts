@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+
 import { useMemo } from 'react';
 import type { Entry, Page } from '@/core/library/types';
 
@@ -24,9 +24,14 @@ export function usePagedEntries(
     queryFn: ({ pageParam }) => read({ cursor: pageParam, limit: PAGE_SIZE }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.cursor,
-    // Under an editor, every autosave would read all the loaded pages again.
-    enabled: useIsFocused(),
   });
+
+  async function loadMore(): Promise<void> {
+    if (!query.hasNextPage) return;
+    // A refresh that is under way must end first: it would swallow the request, or be lost to it.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
 
   async function readAll(): Promise<Entry[]> {
     const rows: Entry[] = [];
@@ -42,7 +47,7 @@ export function usePagedEntries(
   return {
     rows: useMemo(() => query.data?.pages.flatMap((page) => page.rows), [query.data]),
     error: query.error,
-    loadMore: () => void query.fetchNextPage({ cancelRefetch: false }),
+    loadMore,
     readAll,
     retry: () => void query.refetch(),
   };

@@ -52,6 +52,7 @@ function RailLink({ path, label, icon, tint, count, onPress }: RailLinkProps): R
 export function SideRail(): ReactNode {
   const { t } = useTranslation();
   const { areas } = useTheme();
+  const { isRtl } = useFormat();
   const counts = useAreaCounts();
   return (
     <View
@@ -60,7 +61,7 @@ export function SideRail(): ReactNode {
       className="border-e border-hairline bg-navigation"
       style={{ width: RAIL_WIDTH }}
     >
-      <SafeAreaView edges={['top', 'bottom']} style={{ flex: 1 }}>
+      <SafeAreaView edges={['top', 'bottom', isRtl ? 'right' : 'left']} style={{ flex: 1 }}>
         <ScrollView contentContainerClassName="grow gap-0.5 px-3 py-5">
           <RailLink path="/" label={t('common.home')} icon={House} />
           <View className="mx-3 my-2 h-px bg-hairline" />

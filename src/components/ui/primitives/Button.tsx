@@ -2,14 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTheme, type ThemeColors } from '@/theme';
-import { Glyph, Label } from '../themed';
+import { Glyph, Label, useControlStyle } from '../themed';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { surface: 'bg-accent', ink: 'onAccent' },
-  secondary: { surface: 'border border-outline bg-card', ink: 'text' },
+  secondary: { surface: 'border-outline bg-card', ink: 'text' },
   quiet: { surface: '', ink: 'accent' },
-  danger: { surface: 'border border-danger bg-card', ink: 'danger' },
+  danger: { surface: 'border-danger bg-card', ink: 'danger' },
 } as const satisfies Record<string, { surface: string; ink: keyof ThemeColors }>;
 
 interface ButtonProps {
@@ -33,11 +33,13 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { surface, ink } = VARIANTS[variant];
+  const edge = useControlStyle(variant === 'primary');
   return (
     <Touchable
       label={label}
       disabled={disabled || busy}
       aria-busy={busy}
+      style={variant !== 'quiet' && edge}
       onPress={() => onPress()}
       className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${surface} ${disabled ? 'opacity-50' : ''} ${className}`}
     >

@@ -1,5 +1,6 @@
 import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useTheme } from '@/theme';
 import { Label } from '../themed';
 import { TextBox, type TextBoxProps } from './TextBox';
 import { webProps } from './webProps';
@@ -11,8 +12,9 @@ export interface FieldProps extends TextBoxProps {
 }
 
 /** `className` lays out the whole field: label, input and error. */
-export function Field({ error, hideLabel, className = '', ...input }: FieldProps): ReactNode {
+export function Field({ error, hideLabel, className = '', style, ...input }: FieldProps): ReactNode {
   const errorId = useId();
+  const { borderWidth } = useTheme();
   return (
     <View className={`gap-1 ${className}`}>
       {!hideLabel && (
@@ -22,8 +24,9 @@ export function Field({ error, hideLabel, className = '', ...input }: FieldProps
       )}
       <TextBox
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`w-full rounded-control border bg-card px-3 py-2 ${input.multiline ? 'min-h-20' : 'min-h-11'} ${error ? 'border-danger' : 'border-outline'}`}
+        className={`w-full rounded-control bg-card px-3 py-2 ${input.multiline ? 'min-h-20' : 'min-h-11'} ${error ? 'border-danger' : 'border-outline'}`}
         {...webProps({ 'aria-invalid': Boolean(error), 'aria-describedby': error ? errorId : undefined })}
+        style={[{ borderWidth }, style]}
         {...input}
       />
       {error ? (

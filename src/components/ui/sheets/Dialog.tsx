@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '@/theme';
+import { Entrance, Sheetlet } from '../themed';
 import { Layer } from './Layer';
 import { PanelTitle } from './PanelTitle';
 
@@ -19,7 +19,6 @@ interface DialogProps extends PanelProps {
 }
 
 export function Dialog({ open, title, onClose, actions, children }: DialogProps): ReactNode {
-  const { shadows, borderWidth } = useTheme();
   const insets = useSafeAreaInsets();
   if (!open) return null;
   return (
@@ -29,22 +28,21 @@ export function Dialog({ open, title, onClose, actions, children }: DialogProps)
         className="flex-1 items-center justify-center p-5"
         style={{ marginTop: insets.top, marginBottom: insets.bottom }}
       >
-        <View
-          className={`max-h-full w-full rounded-sheet border-hairline bg-sheet py-3 ${actions ? 'max-w-md' : 'max-w-lg'}`}
-          style={{ boxShadow: shadows.floating, borderWidth }}
-        >
-          <View className="px-6 pt-1">
-            <PanelTitle title={title} onClose={actions ? undefined : onClose} />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            className="grow-0"
-            contentContainerClassName="gap-3 px-6 pb-3 pt-2"
-          >
-            {children}
-          </ScrollView>
-          {actions && <View className="flex-row flex-wrap justify-end gap-2 px-6 py-2">{actions}</View>}
-        </View>
+        <Entrance style={{ width: '100%', maxWidth: actions ? 448 : 512, maxHeight: '100%' }}>
+          <Sheetlet floating className="shrink py-3">
+            <View className="px-6 pt-1">
+              <PanelTitle title={title} onClose={actions ? undefined : onClose} />
+            </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              className="grow-0"
+              contentContainerClassName="gap-3 px-6 pb-3 pt-2"
+            >
+              {children}
+            </ScrollView>
+            {actions && <View className="flex-row flex-wrap justify-end gap-2 px-6 py-2">{actions}</View>}
+          </Sheetlet>
+        </Entrance>
       </View>
     </Layer>
   );

@@ -43,7 +43,7 @@ export function Layer({ label, dim = true, onClose, children }: LayerProps): Rea
           {...webProps({ tabIndex: null })}
         />
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
-          <View pointerEvents="box-none" className="flex-1">
+          <View pointerEvents="box-none" className="flex-1 web:overflow-clip">
             {children}
           </View>
         </KeyboardAvoidingView>

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+
 import { Touchable } from '../primitives/Touchable';
 import { arrowKeyProps } from '../primitives/webProps';
-import { Glyph, Label } from '../themed';
+import { Entrance, Glyph, Label, Sheetlet } from '../themed';
 import type { MenuEntry } from '../types';
 import { Layer } from './Layer';
 
@@ -56,13 +56,12 @@ export function MenuList({ label, entries, onClose }: MenuListProps): ReactNode 
 
 /** Opens under its anchor, or above it where there is more room. */
 export function Menu({ anchor, ...list }: MenuListProps & { anchor: Anchor }): ReactNode {
-  const { shadows, borderWidth } = useTheme();
   const { isRtl } = useFormat();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
   const fromEnd = isRtl ? anchor.x : window.width - anchor.x - anchor.width;
-  const marginEnd = Math.max(MARGIN, Math.min(fromEnd, window.width - WIDTH - MARGIN));
+  const fromEdge = Math.max(MARGIN, Math.min(fromEnd, window.width - WIDTH - MARGIN));
   const top = anchor.y + anchor.height;
   const below = window.height - insets.bottom - top - MARGIN;
   const above = anchor.y - insets.top - MARGIN;
@@ -72,17 +71,17 @@ export function Menu({ anchor, ...list }: MenuListProps & { anchor: Anchor }): R
     <Layer label={list.label} dim={false} onClose={list.onClose}>
       <View
         pointerEvents="box-none"
-        className={`items-end ${opensDown ? '' : 'justify-end'}`}
+        className={`flex-row justify-end ${opensDown ? 'items-start' : 'items-end'}`}
         style={opensDown ? { marginTop: top, height: below } : { marginTop: anchor.y - above, height: above }}
       >
-        <View
-          className="max-h-full overflow-hidden rounded-card border-hairline bg-sheet"
-          style={{ width: WIDTH, marginEnd, borderWidth, boxShadow: shadows.floating }}
-        >
-          <ScrollView contentContainerClassName="p-1.5">
-            <MenuList {...list} />
-          </ScrollView>
-        </View>
+        <Entrance style={{ width: WIDTH, maxHeight: '100%' }}>
+          <Sheetlet floating className="shrink">
+            <ScrollView contentContainerClassName="p-2">
+              <MenuList {...list} />
+            </ScrollView>
+          </Sheetlet>
+        </Entrance>
+        <View style={{ width: fromEdge }} />
       </View>
     </Layer>
   );

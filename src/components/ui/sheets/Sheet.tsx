@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme';
 import { useIsWide } from '../layout/useIsWide';
+import { Sheetlet } from '../themed';
 import { Dialog, type PanelProps } from './Dialog';
 import { Layer } from './Layer';
 import { PanelTitle } from './PanelTitle';
@@ -11,21 +12,15 @@ import { PanelTitle } from './PanelTitle';
 // The library's own handle and background announce themselves as sliders, in English.
 function Grip(): ReactNode {
   return (
-    <View className="h-6 items-center justify-center">
+    <View className="h-6 items-center justify-end pb-1.5">
       <View className="h-1 w-10 rounded-chip bg-outline" />
     </View>
   );
 }
 
+/** It runs on below the window, so that only its upper corners show. */
 function Paper({ style }: BottomSheetBackgroundProps): ReactNode {
-  const { colors, radii, borderWidth } = useTheme();
-  const corners = { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet };
-  return (
-    <View
-      pointerEvents="none"
-      style={[style, corners, { backgroundColor: colors.sheet, borderColor: colors.hairline, borderWidth }]}
-    />
-  );
+  return <Sheetlet floating pointerEvents="none" style={[style, { marginBottom: -40 }]} />;
 }
 
 function RisingSheet({ title, onClose, children }: PanelProps): ReactNode {
