@@ -80,6 +80,7 @@ describe('signing a PDF', () => {
     'a file under %s keeps its password, restrictions, text and strings',
     async (algorithm) => {
       const document = await PDFDocument.load(await makePdf());
+      document.setTitle('Lease');
       const field = document.getForm().createTextField('artist');
       field.addToPage(document.getPage(0));
       field.acroField.dict.set(PDFName.of('V'), PDFString.of('Ada \\(voice'));
@@ -107,7 +108,7 @@ describe('signing a PDF', () => {
       const page = await pdf.getPage(1);
       expect(await textOf(page)).toContain('Studio agreement');
       expect(await page.getAnnotations()).toMatchObject([{ fieldName: 'artist', fieldValue: 'Ada (voice' }]);
-      expect((await pdf.getMetadata()).info).toMatchObject({ Language: 'en\\(x' });
+      expect((await pdf.getMetadata()).info).toMatchObject({ Language: 'en\\(x', Title: 'Lease' });
       expect(await pdf.getPermissions()).toContain(PermissionFlag.PRINT);
       expect(await pdf.getPermissions()).not.toContain(PermissionFlag.COPY);
     },

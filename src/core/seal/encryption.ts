@@ -18,6 +18,7 @@ import {
 } from '@cantoo/pdf-lib';
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
 import { strToU8 } from 'fflate';
+import { AppError } from '../errors';
 
 /*
  * pdf-lib cannot append to an encrypted file, so such a file is decrypted, signed and encrypted again.
@@ -38,7 +39,7 @@ function permissionsFrom(flags: number): SecurityOptions['permissions'] {
   };
 }
 
-function isStreamOf(type: string, object: PDFObject): object is PDFRawStream {
+function isStreamOf(type: string, object: PDFObject | undefined): object is PDFRawStream {
   return object instanceof PDFRawStream && object.dict.lookup(PDFName.of('Type')) === PDFName.of(type);
 }
 
@@ -74,6 +75,8 @@ export async function encryptLike(
   const { context } = decrypted;
   const formerRef = stored.context.trailerInfo.Encrypt;
   const former = stored.context.lookup(formerRef, PDFDict);
+  // A cross-reference stream is never encrypted, so decrypting has spoilt it and what it named.
+  context.trailerInfo.Info = stored.context.trailerInfo.Info;
   // Metadata that was stored in the clear has been "decrypted" into noise.
   if (former.lookup(PDFName.of('EncryptMetadata')) === PDFBool.False) {
     decrypted.catalog.delete(PDFName.of('Metadata'));
@@ -93,10 +96,12 @@ export async function encryptLike(
   context.security = security.encrypt();
 
   for (const { ref, object, escaped } of objects) {
-    if (ref === formerRef || object instanceof PDFInvalidObject || isStreamOf('XRef', object)) {
+    if (ref === formerRef || isStreamOf('XRef', stored.context.lookup(ref))) {
       context.delete(ref);
       continue;
     }
+    // It is still under the old key, and would be lost.
+    if (object instanceof PDFInvalidObject) throw new AppError('seal.damaged');
     const encrypt = security.getEncryptFn(ref.objectNumber, ref.generationNumber);
     const encrypted = mapStrings(object, (text) => {
       const bytes = text instanceof PDFString && !escaped ? strToU8(text.asString(), true) : text.asBytes();
