@@ -40,6 +40,7 @@ test('a ticked item is still ticked after a kill @check-2', async ({ app }) => {
   await page.keyboard.type('Strings\nCapo\nPicks');
   await page.getByRole('textbox', { name: 'Title' }).fill('Gig bag');
   await noteBody(page).getByRole('checkbox', { name: 'Capo' }).check();
+  await expect(noteBody(page), 'a tick does not raise the keyboard').not.toBeFocused();
   await expect
     .poll(async () => (await app.workspace.library.recent(1))[0]?.preview)
     .toMatchObject({ ticked: 1 });
@@ -171,6 +172,19 @@ test('pasted HTML keeps its formatting and loads nothing', async ({ app }) => {
   await expect(page.getByText('Only text is pasted')).toBeVisible();
   await expect.poll(() => storedText(app)).toBe('Verse\nBold link');
   expect(requests).toEqual([]);
+});
+
+test('plain text keeps its blank lines, in and out', async ({ app }) => {
+  const { page } = app;
+  const verses = 'First verse\nsecond line\n\nChorus';
+  await startNote(app);
+  await page.evaluate((text) => navigator.clipboard.writeText(text), verses);
+  await page.keyboard.press('ControlOrMeta+V');
+  await expect(noteBody(page).locator('p')).toHaveText(verses.split('\n'));
+  await page.keyboard.type('!');
+  await page.keyboard.press('ControlOrMeta+A');
+  await page.keyboard.press('ControlOrMeta+C');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(`${verses}!`);
 });
 
 for (const [name, unknown] of Object.entries({

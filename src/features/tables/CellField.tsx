@@ -63,8 +63,8 @@ export function CellField({ editing, field }: CellFieldProps): ReactNode {
   }
 
   return (
-    <View className="min-h-11 flex-1 flex-row items-center rounded-control border border-outline bg-card">
-      <Label variant="label" tone="accent" className="min-w-12 px-3">
+    <View className="flex-1 flex-row items-center gap-1">
+      <Label variant="label" className="min-w-9 px-1">
         {address}
       </Label>
       <TextBox
@@ -86,7 +86,7 @@ export function CellField({ editing, field }: CellFieldProps): ReactNode {
         submitBehavior="submit"
         // react-native-web knows only the older name.
         blurOnSubmit={false}
-        className="min-h-11 min-w-0 flex-1 px-2"
+        className="min-h-11 min-w-0 flex-1 rounded-control border border-outline bg-card px-3"
         style={isFormula(input) && { writingDirection: 'ltr' }}
       />
     </View>

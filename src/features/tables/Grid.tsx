@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { useTextScale, webProps } from '@/components/ui';
 import { columnName } from '@/core/tables/address';
 import { isError } from '@/core/tables/values';
-import { firstLine, linesFrom, revealing, type Offset, type Size } from './geometry';
+import { fittedWidth, linesNear, revealing, stretchAt, type Offset, type Size } from './geometry';
 import { GridCell, GridHeading } from './GridCell';
 import { Scroller } from './Scroller';
 import type { TableEditing } from './useTableEditing';
 
-const CELL: Size = { width: 112, height: 44 };
+const CELL: Size = { width: 100, height: 44 };
 const CORNER: Size = { width: 44, height: 30 };
 const SCROLL_BAR = 12;
 
@@ -24,12 +24,13 @@ export function Grid({ editing, onSelect }: GridProps): ReactNode {
   const { table, sheet, notation, selected, draft } = editing;
   const { t } = useTranslation();
   const scale = useTextScale();
-  const [width, height] = [Math.round(CELL.width * scale), Math.round(CELL.height * scale)];
   const corner = { width: CORNER.width * scale, height: CORNER.height * scale };
 
   const [view, setView] = useState<Size>({ width: 0, height: 0 });
-  const [firstRow, setFirstRow] = useState(0);
-  const [firstColumn, setFirstColumn] = useState(0);
+  const width = fittedWidth(Math.round(CELL.width * scale), view.width, table.cols);
+  const height = Math.round(CELL.height * scale);
+  const [stretchDown, setStretchDown] = useState(0);
+  const [stretchAcross, setStretchAcross] = useState(0);
   const offset = useRef<Offset>({ x: 0, y: 0 });
   const [target, setTarget] = useState<Offset>({ x: 0, y: 0 });
 
@@ -45,8 +46,8 @@ export function Grid({ editing, onSelect }: GridProps): ReactNode {
   function follow(moved: Partial<Offset>): void {
     const next = { ...offset.current, ...moved };
     offset.current = next;
-    setFirstRow(firstLine(next.y, height));
-    setFirstColumn(firstLine(next.x, width));
+    setStretchDown(stretchAt(next.y));
+    setStretchAcross(stretchAt(next.x));
   }
 
   function cellAt(row: number, column: number): ReactNode {
@@ -63,8 +64,8 @@ export function Grid({ editing, onSelect }: GridProps): ReactNode {
     );
   }
 
-  const rows = linesFrom(firstRow, view.height, height, table.rows);
-  const columns = linesFrom(firstColumn, view.width, width, table.cols);
+  const rows = linesNear(stretchDown, view.height, height, table.rows);
+  const columns = linesNear(stretchAcross, view.width, width, table.cols);
   const body = { width: table.cols * width, height: table.rows * height };
   return (
     <View

@@ -25,18 +25,24 @@ export interface ScrollerProps {
   onScroll(offset: Partial<Offset>): void;
 }
 
-/** Lines are added in batches, so that scrolling seldom renders. */
-const BATCH = 3;
+/** Lines are drawn this many points at a time, so that scrolling seldom renders. */
+const STRETCH = 150;
 
-/** The first line to draw for a scroll offset. */
-export function firstLine(offset: number, lineSize: number): number {
-  return Math.max(0, Math.floor(offset / lineSize / BATCH) * BATCH - BATCH);
+export function stretchAt(offset: number): number {
+  return Math.floor(offset / STRETCH);
 }
 
-/** The lines to draw from `first`: those in view, and a batch or more on each side. */
-export function linesFrom(first: number, viewSize: number, lineSize: number, total: number): number[] {
-  const count = Math.min(Math.ceil(viewSize / lineSize) + 3 * BATCH, total - first);
-  return Array.from({ length: Math.max(0, count) }, (_, index) => first + index);
+/** The lines to draw: those in view from anywhere in a stretch, and a stretch more on each side. */
+export function linesNear(stretch: number, viewSize: number, lineSize: number, total: number): number[] {
+  const first = Math.max(0, Math.floor(((stretch - 1) * STRETCH) / lineSize));
+  const end = Math.min(total, Math.ceil(((stretch + 2) * STRETCH + viewSize) / lineSize));
+  return Array.from({ length: end - first }, (_, index) => first + index);
+}
+
+/** Widens columns so that a whole number of them fills the view. */
+export function fittedWidth(least: number, viewWidth: number, columns: number): number {
+  const inView = Math.min(columns, Math.floor(viewWidth / least));
+  return inView > 0 ? Math.min(2 * least, Math.floor(viewWidth / inView)) : least;
 }
 
 /** The nearest offset at which a line is wholly in view. */

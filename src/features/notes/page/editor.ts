@@ -3,10 +3,11 @@ import { TaskItem, TaskList } from '@tiptap/extension-list';
 import { Placeholder } from '@tiptap/extensions';
 import StarterKit from '@tiptap/starter-kit';
 import type { NoteNode } from '@/core/notes/document';
+import { CLIPBOARD } from './clipboard';
 import { toolbarState } from './commands';
 import { changeBetween, fitsSchema } from './content';
 import { Dictation } from './dictation';
-import { EMBED_NODES, holdsForeignMedia } from './embeds';
+import { EMBED_NODES } from './embeds';
 import { tellHost } from './host';
 import { look } from './look';
 
@@ -43,6 +44,21 @@ export function labelEditor({ view }: Editor): void {
   view.dom.setAttribute('aria-multiline', 'true');
 }
 
+/** Tiptap would focus the text for a tick, and so raise a phone's keyboard over the list. */
+function tickWithoutFocus({ view }: Editor): void {
+  const handle = (event: Event): void => {
+    const item = (event.target as Element).closest('label')?.parentElement;
+    if (!item) return;
+    event.stopPropagation();
+    if (event.type === 'mousedown') return event.preventDefault();
+    const position = view.posAtDOM(item.lastElementChild!, 0) - 1;
+    view.dispatch(
+      view.state.tr.setNodeAttribute(position, 'checked', (event.target as HTMLInputElement).checked),
+    );
+  };
+  for (const type of ['mousedown', 'change']) view.dom.addEventListener(type, handle, { capture: true });
+}
+
 function reportEdits(editor: Editor): void {
   let reportedBlocks = editor.state.doc.children;
   editor.on('update', () => {
@@ -73,16 +89,11 @@ export function createEditor(element: HTMLElement, stored: NoteNode): Editor | n
     editorProps: {
       scrollMargin: CARET_MARGIN,
       scrollThreshold: CARET_MARGIN,
-      handlePaste(_view, { clipboardData }, pasted) {
-        const isFileAlone = pasted.size === 0 && !!clipboardData?.files.length;
-        if (isFileAlone || holdsForeignMedia(clipboardData?.getData('text/html') ?? '')) {
-          tellHost({ type: 'mediaNotPasted' });
-        }
-        return isFileAlone;
-      },
+      ...CLIPBOARD,
     },
   });
   labelEditor(editor);
+  tickWithoutFocus(editor);
   reportEdits(editor);
   return editor;
 }
