@@ -12,6 +12,8 @@ const UNTRANSFORMED = [
 ];
 
 module.exports = {
+  // The phone app never closes its core or its query cache, so their timers outlive the tests.
+  forceExit: true,
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,

@@ -12,31 +12,26 @@ export interface HttpMediaHost extends MediaHost {
 }
 
 export function createMediaHost(origin: string): HttpMediaHost {
-  const published = new Map<string, { media: Media; withdrawn: AbortController }>();
+  const published = new Map<string, Media>();
   return {
     async publish(media) {
       const url = origin + MEDIA_PATH + randomUUID();
-      published.set(url, { media, withdrawn: new AbortController() });
+      published.set(url, media);
       return url;
     },
     async withdraw(url) {
-      published.get(url)?.withdrawn.abort();
+      // A response under way goes on, since it may be a long export. The core checks access for each piece.
       published.delete(url);
     },
     async serve(request, response) {
-      const entry = published.get(origin + request.url);
-      if (!entry) return void response.writeHead(404).end();
-      await send(entry.media, request, response, entry.withdrawn.signal);
+      const media = published.get(origin + request.url);
+      if (!media) return void response.writeHead(404).end();
+      await send(media, request, response);
     },
   };
 }
 
-async function send(
-  media: Media,
-  request: IncomingMessage,
-  response: ServerResponse,
-  signal: AbortSignal,
-): Promise<void> {
+async function send(media: Media, request: IncomingMessage, response: ServerResponse): Promise<void> {
   response.setHeader('Content-Type', media.mime);
   response.setHeader('Content-Disposition', contentDisposition(media.name, { type: 'inline' }));
   // Imported HTML or SVG, opened as a page, gets no script and no origin.
@@ -56,5 +51,5 @@ async function send(
     if (range) response.writeHead(206, { 'Content-Range': `bytes ${start}-${range.end}/${media.size}` });
   }
   if (request.method === 'HEAD') response.end();
-  else await pipeline(media.stream(start, end), response, { signal });
+  else await pipeline(media.stream(start, end), response);
 }

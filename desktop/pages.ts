@@ -6,6 +6,8 @@ import sirv from 'sirv';
 
 /** Where the interface comes from: the built files, or Metro during development. */
 export interface Pages {
+  /** What the content policy must let run besides the app's own files. */
+  scriptSources: string[];
   /** Serves a script, font or other file, or calls `otherwise`. */
   serveFile(request: IncomingMessage, response: ServerResponse, otherwise: () => void): void;
   /** The one document behind every route. */
@@ -14,8 +16,9 @@ export interface Pages {
   upgrade?(request: IncomingMessage, socket: Duplex, head: Buffer): void;
 }
 
-export function builtPages(folder: string): Pages {
+export function builtPages(folder: string, scriptSources: string[]): Pages {
   return {
+    scriptSources,
     serveFile: sirv(folder, {
       extensions: [],
       etag: true,

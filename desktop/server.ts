@@ -15,24 +15,24 @@ import { serveWindow } from './sockets';
 /** A second start posts here to get a window on the first. */
 export const NEW_WINDOW_PATH = '/window';
 
-// The note editor's iframe inherits this policy, and is made of inline script that its host evaluates into.
-const CONTENT_POLICY = [
-  "default-src 'self' blob: data:",
-  "script-src 'self' blob: 'unsafe-inline' 'unsafe-eval'",
-  "style-src 'self' 'unsafe-inline'",
-  "object-src 'none'",
-  "base-uri 'none'",
-  "form-action 'none'",
-  "frame-ancestors 'self'",
-].join('; ');
-
-const HEADERS = new Map([
-  ['Cache-Control', 'no-store'],
-  ['Content-Security-Policy', CONTENT_POLICY],
-  ['Cross-Origin-Resource-Policy', 'same-origin'],
-  ['Referrer-Policy', 'no-referrer'],
-  ['X-Content-Type-Options', 'nosniff'],
-]);
+function securityHeaders({ scriptSources }: Pages): Map<string, string> {
+  const policy = [
+    "default-src 'self' blob: data:",
+    `script-src 'self' 'wasm-unsafe-eval' ${scriptSources.join(' ')}`,
+    "style-src 'self' 'unsafe-inline'",
+    "object-src 'none'",
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'self'",
+  ];
+  return new Map([
+    ['Cache-Control', 'no-store'],
+    ['Content-Security-Policy', policy.join('; ')],
+    ['Cross-Origin-Resource-Policy', 'same-origin'],
+    ['Referrer-Policy', 'no-referrer'],
+    ['X-Content-Type-Options', 'nosniff'],
+  ]);
+}
 
 export interface ServerOptions {
   port: number;
@@ -69,7 +69,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const openWindow = (): void => options.openWindow(access.oneTimeUrl());
 
   async function respond(request: http.IncomingMessage, response: http.ServerResponse): Promise<void> {
-    response.setHeaders(HEADERS);
+    response.setHeaders(securityHeaders(pages));
     const pass = access.check(request);
     if (pass === 'refused') return void response.writeHead(403).end();
     const { pathname } = new URL(request.url ?? '/', origin);

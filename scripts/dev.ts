@@ -31,9 +31,12 @@ async function metroPages(): Promise<Pages> {
 
   const proxy = createProxyServer({ target });
   return {
+    // Hot reload evaluates each changed module.
+    scriptSources: ["'unsafe-inline'", "'unsafe-eval'"],
     serveFile: (request, response, otherwise) => void proxy.web(request, response).catch(otherwise),
     readDocument: async () => (await fetch(target, { headers: { 'expo-platform': 'web' } })).text(),
-    upgrade: (request, socket, head) => void proxy.ws(request, socket as net.Socket, {}, head).catch(() => socket.destroy()),
+    upgrade: (request, socket, head) =>
+      void proxy.ws(request, socket as net.Socket, {}, head).catch(() => socket.destroy()),
   };
 }
 

@@ -1,5 +1,6 @@
 // Every route, drawn as on a phone, over the real core and the phone's own ports.
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { eventually, find, show } from './phone';
+import { screen, userEvent } from '@testing-library/react-native';
 import { AREAS } from '@/core/kinds/areas';
 import { bytesSource, uploadAttachment } from '@/core/media/upload';
 import { workspace } from '@/device/connection';
@@ -7,18 +8,15 @@ import { AREA_UI } from '@/features/areas/registry';
 import { i18n } from '@/i18n';
 import { phrases, seedRecording } from '../support/audio';
 
-const PATIENCE = { timeout: Number(process.env.PAT) || 60_000 };
-const find = (role: string, name: string | RegExp) => screen.findAllByRole(role, { name }, PATIENCE);
-
-function show(initialUrl: string) {
-  renderRouter('./app', { initialUrl });
-  // The router's helper fakes them, but the core and its queries wait on real ones.
-  jest.useRealTimers();
-}
-
 async function importedFile(kind: string) {
-  const [extension, mime] = { image: ['png', 'image/png'], video: ['mp4', 'video/mp4'], file: ['pdf', 'application/pdf'] }[kind]!;
-  const { id, size } = await uploadAttachment(workspace.media, bytesSource(new Uint8Array(8)), { extension: extension! });
+  const [extension, mime] = {
+    image: ['png', 'image/png'],
+    video: ['mp4', 'video/mp4'],
+    file: ['pdf', 'application/pdf'],
+  }[kind]!;
+  const { id, size } = await uploadAttachment(workspace.media, bytesSource(new Uint8Array(8)), {
+    extension: extension!,
+  });
   const picture = { width: 4, height: 3, thumbnailId: id, renditionId: null };
   const video = kind === 'video' ? { codec: null, durationMs: 1000 } : null;
   return { attachmentId: id, extension, mime, size, picture, video, albumIds: [], receipt: null };
@@ -39,7 +37,7 @@ describe('after the first launch', () => {
 
   it.each(AREAS)('draws the empty %s library', async (area) => {
     show(`/library/${area}`);
-    await screen.findByText('Nothing here yet', {}, PATIENCE);
+    await eventually(() => screen.getByText('Nothing here yet'));
   });
 
   it.each([
@@ -48,7 +46,7 @@ describe('after the first launch', () => {
     ['/sync', 'Sync'],
   ])('draws %s', async (route, title) => {
     show(route);
-    await find('header', title);
+    await find('heading', title);
   });
 
   const editors = Object.entries(AREA_UI).flatMap(([area, { kinds }]) =>
@@ -58,20 +56,26 @@ describe('after the first launch', () => {
   it.each(editors)('opens a $kind from its card', async ({ area, kind, blank }) => {
     const title = `My ${kind}`;
     if (kind === 'recording') await seedRecording(workspace, title, phrases(1, 8000), { sampleRate: 8000 });
-    else await workspace.items.create({ kind, folderId: null, title, payload: blank?.() ?? (await importedFile(kind)) } as never);
+    else
+      await workspace.items.create({
+        kind,
+        folderId: null,
+        title,
+        payload: blank?.() ?? (await importedFile(kind)),
+      } as never);
     show(`/library/${area}`);
-    fireEvent.press((await find('button', title))[0]!);
-    await screen.findByDisplayValue(title, {}, PATIENCE);
+    await userEvent.press(await find('button', title));
+    await eventually(() => screen.getByDisplayValue(title));
   });
 
   it('says that a missing item is gone', async () => {
     show(`/item/note/${await workspace.items.newId()}`);
-    await screen.findByText(i18n.t('core.errors.gone'), {}, PATIENCE);
+    await eventually(() => screen.getByText(i18n.t('core.errors.gone')));
   });
 
   it('refuses to record without the microphone, and offers the settings', async () => {
     show('/library/recordings');
-    fireEvent.press((await find('button', 'New recording'))[0]!);
+    await userEvent.press(await find('button', 'New recording'));
     await find('button', 'Open settings');
   });
 });

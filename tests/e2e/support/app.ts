@@ -91,10 +91,10 @@ export class App {
   }
 
   /** Kills the app if it is running, and starts it again on the same data. */
-  async restart(route = '/') {
+  async restart(route: string | null = '/') {
     await this.kill();
     await this.start();
-    await this.open(route);
+    if (route !== null) await this.open(route);
   }
 
   /** Moves the date on, in the process and in the page. Timers are not fired. */

@@ -1,0 +1,32 @@
+import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+
+// The router's helper swaps in a partial mock of Reanimated. The real one runs under Jest.
+jest.dontMock('react-native-reanimated');
+
+const PHONE_LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } }, persist() {} };
+const laidOut = new WeakSet<object>();
+
+export function show(initialUrl: string) {
+  renderRouter('./app', { initialUrl });
+  // The helper fakes them, but the core and its queries wait on real ones.
+  jest.useRealTimers();
+}
+
+/** Waits for a query to match. Nothing measures views here, so each new one is told its size meanwhile. */
+export function eventually<Found>(query: () => Found): Promise<Found> {
+  return waitFor(
+    () => {
+      const views = screen.UNSAFE_root.findAll(
+        (node) => typeof node.type === 'string' && node.props.onLayout && !laidOut.has(node),
+      );
+      for (const view of views) {
+        laidOut.add(view);
+        act(() => void view.props.onLayout(PHONE_LAYOUT));
+      }
+      return query();
+    },
+    { timeout: Number(process.env.PAT) || 60_000 },
+  );
+}
+
+export const find = (role: string, name: string) => eventually(() => screen.getAllByRole(role, { name })[0]!);
