@@ -7,7 +7,7 @@ import type { Peers } from './peers';
 import { Presence } from './presence';
 import { Sessions } from './sessions';
 import { formatAddress } from './typed';
-import type { SyncStatus } from './types';
+import type { SkippedItem, SyncStatus } from './types';
 
 /** This device on the network: it ties listening, pairing and sessions together. */
 export class Station implements SyncContext {
@@ -33,6 +33,11 @@ export class Station implements SyncContext {
     const addresses = port
       ? (await this.ports.network.localHosts()).map((host) => formatAddress({ host, port }))
       : [];
+    // It may have been locked away since.
+    const retitled = (item: SkippedItem): SkippedItem => {
+      const row = this.device.records.row(item.id);
+      return row ? { ...item, title: row.title } : item;
+    };
     return {
       deviceName: this.ports.deviceName,
       addresses,
@@ -42,7 +47,7 @@ export class Station implements SyncContext {
         .map(({ id, name, pairedAt, lastSyncAt }) => ({ id, name, pairedAt, lastSyncAt })),
       offer: this.pairing.offer,
       progress: this.sessions.progress,
-      results: this.sessions.results,
+      results: this.sessions.results.map((result) => ({ ...result, skipped: result.skipped.map(retitled) })),
     };
   }
 

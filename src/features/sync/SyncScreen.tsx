@@ -3,7 +3,7 @@ import { Plus, RefreshCw } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Label, Screen, SectionHeading } from '@/components/ui';
+import { Button, Label, Screen, SectionHeading, Sheetlet } from '@/components/ui';
 import { toAppError } from '@/core/errors';
 import type { SyncApi } from '@/core/sync/types';
 import { workspace } from '@/device/connection';
@@ -75,10 +75,10 @@ export function SyncScreen(): ReactNode {
           <SectionHeading>{t('sync.devices')}</SectionHeading>
           <DeviceList devices={status.devices} />
           <SectionHeading>{t('sync.thisDevice')}</SectionHeading>
-          <View className="px-1.5">
+          <Sheetlet className="px-5 py-4">
             <Label variant="body">{status.deviceName}</Label>
             <OwnAddresses addresses={status.addresses} />
-          </View>
+          </Sheetlet>
           {pairing && <PairDialog status={status} onClose={() => setPairing(false)} />}
         </>
       )}

@@ -17,8 +17,9 @@ const FAREWELL_MS = 2_000;
 export class Channel {
   /** The size of everything received so far. */
   receivedBytes = 0;
+  private readonly frame = new Uint8Array(MAX_FRAME_BYTES);
   private readonly input = new ByteReader(async () =>
-    this.ciphers.receiving.decrypt(await this.wire.read(MAX_FRAME_BYTES)),
+    this.ciphers.receiving.decrypt(await this.wire.read(MAX_FRAME_BYTES, this.frame)),
   );
   private queued: Uint8Array[] = [];
 
@@ -65,8 +66,8 @@ export class Channel {
     return message as MessageOf<Type>;
   }
 
-  async receiveChunk(limit: number): Promise<Uint8Array> {
-    const chunk = await this.next();
+  async receiveChunk(limit: number, scratch?: Uint8Array): Promise<Uint8Array> {
+    const chunk = await this.next(scratch);
     if (chunk instanceof Uint8Array && chunk.length > 0 && chunk.length <= limit) return chunk;
     throw new AppError('sync.badMessage');
   }
@@ -107,11 +108,11 @@ export class Channel {
     return this.wire.write(frames);
   }
 
-  private async next(): Promise<Message | Uint8Array> {
+  private async next(scratch?: Uint8Array): Promise<Message | Uint8Array> {
     const head = viewOf(await this.input.read(HEADER_BYTES)).getUint32(0);
     const length = head % CHUNK_FLAG;
     if (length > MAX_MESSAGE_BYTES) throw new AppError('sync.badMessage');
-    const body = await this.input.read(length);
+    const body = await this.input.read(length, scratch);
     this.receivedBytes += length;
     if (head >= CHUNK_FLAG) return body;
     const message = parse(body);

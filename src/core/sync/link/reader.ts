@@ -4,8 +4,8 @@ export class ByteReader {
 
   constructor(private readonly pull: () => Promise<Uint8Array>) {}
 
-  /** Memory grows with what arrives, not with the length that a peer announced. */
-  async read(length: number): Promise<Uint8Array> {
+  /** Memory grows with what arrives, not with the length announced. The result may lie in `scratch`. */
+  async read(length: number, scratch?: Uint8Array): Promise<Uint8Array> {
     const pieces: Uint8Array[] = [];
     let missing = length;
     while (missing > 0) {
@@ -16,13 +16,14 @@ export class ByteReader {
       if (piece.length > 0) pieces.push(piece);
       missing -= piece.length;
     }
-    return join(pieces);
+    return join(pieces, scratch);
   }
 }
 
-/** Takes an array, since a message may have more pieces than a call takes arguments. */
-export function join(pieces: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(pieces.reduce((total, piece) => total + piece.length, 0));
+/** Allocating costs more than copying, so the bytes of media go through a `scratch` buffer where they fit. */
+export function join(pieces: Uint8Array[], scratch?: Uint8Array): Uint8Array {
+  const length = pieces.reduce((total, piece) => total + piece.length, 0);
+  const whole = scratch && scratch.length >= length ? scratch.subarray(0, length) : new Uint8Array(length);
   let offset = 0;
   for (const piece of pieces) {
     whole.set(piece, offset);

@@ -30,10 +30,10 @@ export class Wire {
     return this.socket.remoteHost;
   }
 
-  async read(limit: number): Promise<Uint8Array> {
+  async read(limit: number, scratch?: Uint8Array): Promise<Uint8Array> {
     const length = viewOf(await this.input.read(2)).getUint16(0);
     if (length > limit) throw new AppError('sync.badMessage');
-    return this.input.read(length);
+    return this.input.read(length, scratch);
   }
 
   write(frames: Uint8Array[]): Promise<void> {

@@ -3,13 +3,18 @@ import type { BlobWriter } from '../../media/blobs';
 import { blobsNeeded, mergeRecords } from '../../merge/merge';
 import type { Stop } from '../../ports';
 import type { StoredRecord } from '../../records/types';
-import { CHUNK_BYTES, type Skip } from '../messages';
+import type { Skip } from '../messages';
+import { awaitedLater, Downloads } from './downloads';
 import type { OfferedItem } from './items';
 import { RECORD_WEIGHT } from './tally';
 import { sendSeries, type Turn } from './turn';
 
 /** Media is skipped rather than leave the device with less than this. */
 const RESERVE_BYTES = 200 * 1024 * 1024;
+/** Blobs are made durable while the next ones arrive. */
+const FILING_AT_ONCE = 3;
+/** Each merge waits for the disk, so photos share one. */
+const MERGE_EVERY_BYTES = 32 << 20;
 
 interface Parcel {
   record: StoredRecord;
@@ -25,6 +30,7 @@ export class Delivery {
   private readonly held = new Set<string>();
   private readonly pins: Stop[] = [];
   private written = 0;
+  private unmergedBytes = 0;
 
   constructor(
     private readonly turn: Turn,
@@ -34,22 +40,26 @@ export class Delivery {
   /** Returns how many records were written. */
   async run(): Promise<number> {
     const { channel } = this.turn;
-    let filing: Promise<void> | undefined;
+    const downloads = new Downloads(this.turn);
+    const filings: Promise<void>[] = [];
     try {
       await this.plan();
       const requests = [...this.awaited];
       await sendSeries(channel, [...this.awaited.keys()], (blobs) => ({ type: 'need', blobs }));
       await this.mergeReady();
       for (const [name, size] of requests) {
-        // One blob is made durable while the next one arrives.
-        const writer = await this.receiveBlob(size, filing);
-        filing = this.file(name, writer);
+        if (filings.length >= FILING_AT_ONCE) await filings.shift();
+        filings.push(awaitedLater(this.file(name, await downloads.receive(size))));
       }
-      await filing;
+      await Promise.all(filings);
       await channel.send({ type: 'end' });
       return this.written;
+    } catch (error) {
+      // Whatever arrived whole is kept. If that fails too, the first error is still the one to tell.
+      await Promise.allSettled(filings);
+      await Promise.allSettled([this.mergeReady()]);
+      throw error;
     } finally {
-      await Promise.allSettled([filing]);
       for (const release of this.pins) release();
     }
   }
@@ -79,28 +89,6 @@ export class Delivery {
     }
   }
 
-  private async receiveBlob(size: number, filing: Promise<void> | undefined): Promise<BlobWriter> {
-    const { device, channel, tally } = this.turn;
-    // Its failure is raised below, once there is a writer to abandon.
-    filing?.catch(() => {});
-    const writer = await device.blobs.create();
-    let appending: Promise<void> | undefined;
-    try {
-      for (let left = size; left > 0;) {
-        const [chunk] = await Promise.all([channel.receiveChunk(Math.min(left, CHUNK_BYTES)), appending]);
-        appending = writer.append(chunk);
-        left -= chunk.length;
-        tally.advance(chunk.length);
-      }
-      await Promise.all([appending, filing]);
-      return writer;
-    } catch (error) {
-      await Promise.allSettled([appending]);
-      await writer.abandon();
-      throw error;
-    }
-  }
-
   /** The link is authenticated, so a wrong hash means a file that is damaged on the other device. */
   private async file(name: string, writer: BlobWriter): Promise<void> {
     try {
@@ -113,8 +101,10 @@ export class Delivery {
       await writer.abandon();
       if (!hasCode(error, 'core.damagedItem')) throw error;
     }
+    this.unmergedBytes += this.awaited.get(name) ?? 0;
     this.awaited.delete(name);
-    await this.mergeReady();
+    const [nextSize = Infinity] = this.awaited.values();
+    if (this.unmergedBytes + nextSize >= MERGE_EVERY_BYTES) await this.mergeReady();
   }
 
   /** Keeps the sender's order, so a record waits for those before it. */
@@ -124,6 +114,7 @@ export class Delivery {
     const firstWaiting = this.parcels.findIndex(waits);
     const parcels = this.parcels.splice(0, firstWaiting < 0 ? this.parcels.length : firstWaiting);
     if (parcels.length === 0) return;
+    this.unmergedBytes = 0;
 
     const isHeld = (name: string): boolean => this.held.has(name);
     const ready: StoredRecord[] = [];

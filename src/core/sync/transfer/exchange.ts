@@ -17,17 +17,15 @@ export async function exchange(
 ): Promise<void> {
   const turn = { device, channel, tally, inventory: new Inventory(device.ports) };
   // What cannot be encrypted or decrypted just now stays behind. The rest goes on, and the cause is told last.
-  const troubles: unknown[] = [];
-  const settle = (): Promise<unknown> =>
-    device.settler.settle().catch((error: unknown) => troubles.push(error));
+  let settling: Promise<void> | undefined;
   let sending = !calling;
   for (let turns = 0, idle = 0; idle < 2 && turns < MAX_TURNS; turns++) {
     sending = !sending;
-    if (sending) await settle();
+    if (sending) await Promise.allSettled([(settling = device.settler.settle())]);
     const written = await (sending ? sendTurn(turn) : receiveTurn(turn));
     idle = written > 0 ? 0 : idle + 1;
   }
   if (sending) await channel.finish();
   else channel.close();
-  if (troubles.length > 0) throw troubles[0];
+  await settling;
 }
