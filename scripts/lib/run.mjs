@@ -27,7 +27,7 @@ function tryRun(program, args) {
  * @param {string} program
  * @param {string[]} args
  */
-export function run(program, args) {
+function run(program, args) {
   if (!tryRun(program, args)) process.exit(1);
 }
 

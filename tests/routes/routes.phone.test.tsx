@@ -22,6 +22,13 @@ async function importedFile(kind: string) {
   return { attachmentId: id, extension, mime, size, picture, video, albumIds: [], receipt: null };
 }
 
+// React reports a wrong prop or a missing key only in the log. Answers from the core arrive outside `act`.
+const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+afterEach(() => {
+  const errors = logged.mock.calls.splice(0).filter(([message]) => !String(message).includes('act(...)'));
+  expect(errors).toEqual([]);
+});
+
 it('starts with the first-launch steps', async () => {
   show('/');
   await find('button', 'Continue');

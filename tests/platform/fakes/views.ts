@@ -1,4 +1,9 @@
 // Native views and players, which draw and play nothing here.
+import { TextInput } from 'react-native';
+
+// The real one has it; the preset's mock does not.
+Object.assign(TextInput.prototype, { setSelection() {} });
+
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (width: number, height: number) => () => ({ x: 0, y: 0, width, height });
   return {
