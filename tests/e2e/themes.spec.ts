@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { formatRgb } from 'culori';
 import { plainText } from '@/core/notes/document';
+import { en } from '@/i18n/en';
 import { THEMES } from '@/theme/themes';
 import { dress } from '../gallery/dress';
 import { noteBody } from '../support/notes';
@@ -136,7 +137,7 @@ test('a choice that cannot be saved is taken back, with the cause', async ({ lau
   await radio(app.page, 'Light').waitFor();
   await app.setFreeBytes(0);
   await radio(app.page, 'Calm').click();
-  await expect(app.page.getByRole('alert')).toContainText(/space|storage|full/i);
+  await expect(app.page.getByText(en.core.errors.diskFull)).toBeVisible();
   await expect(radio(app.page, 'Light')).toBeChecked();
 });
 

@@ -19,7 +19,9 @@ const variants = {
   label: { size: 14, weight: 'bold', maxGrowth: 2 },
   button: { size: 15, weight: 'bold', maxGrowth: 2 },
   small: { size: 13, weight: 'regular', maxGrowth: 2, isSmallPrint: true },
-  caption: { size: 12, weight: 'regular', maxGrowth: 2, isSmallPrint: true },
+  caption: { size: 12, weight: 'regular', maxGrowth: 1.5, isSmallPrint: true },
+  // As in the system's own tab bars, which have no room to grow.
+  tab: { size: 12, weight: 'regular', maxGrowth: 1, isSmallPrint: true },
 } satisfies Record<string, VariantSpec>;
 
 export type TextVariant = keyof typeof variants;
