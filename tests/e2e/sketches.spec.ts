@@ -83,10 +83,14 @@ test('undo goes back a hundred steps, and redo returns', async ({ app }) => {
     ...Array.from({ length: 102 }, (_, n): [number, number] => [0.1 + n / 130, 0.5]),
   );
   for (const { x, y } of spots) await page.mouse.click(x, y);
-  await expect(marks(page)).toHaveCount(102);
-  for (const _ of spots) await page.keyboard.press('Control+z');
+  // By now the first hundred are one bitmap.
   await expect(marks(page)).toHaveCount(2);
+  const shown = readPng(await paperOf(page).screenshot());
+  expect(shown.at(0.1, 0.5)).not.toBe(shown.at(0.1, 0.4));
+  expect(shown.at(0.1, 0.5)).toBe(shown.at(0.1 + 101 / 130, 0.5));
+  for (const _ of spots) await page.keyboard.press('Control+z');
   await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  await expect(marks(page)).toHaveCount(2);
   await press(page, 'Redo');
   await page.keyboard.press('Control+Shift+z');
   await expect(marks(page)).toHaveCount(4);

@@ -37,6 +37,8 @@ test('panels are filled in, reordered by dragging and timed, and survive a kill 
   await drag(
     page,
     [0, 0.1, 0.2, 0.4, 0.6, 0.8, 1].map((share) => ({ x: from!.x, y: from!.y + (to!.y - from!.y) * share })),
+    // The other panel makes way before this one is let go.
+    () => expect.poll(async () => (await gripOf(page, 1).boundingBox())!.y).toBeGreaterThan(to!.y),
   );
   await expect(panelOf(page, 1)).toContainText('Hands on the rope');
   await press(page, 'Back');

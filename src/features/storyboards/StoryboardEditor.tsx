@@ -49,6 +49,7 @@ export function StoryboardEditor({ editor }: { editor: ItemEditor<'storyboard'> 
               customHandle
               overDrag="vertical"
               dragActivationDelay={0}
+              dragActivationFailOffset={Infinity}
               activeItemScale={1.02}
               itemEntering={null}
               itemExiting={null}

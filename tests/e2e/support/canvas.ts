@@ -36,7 +36,10 @@ export async function drag(
           ...{ ...point, button: 'left', buttons: phase === 2 ? 0 : 1, clickCount: 1 },
         });
   await send(0, points[0]!);
-  for (const point of points.slice(1)) await send(1, point);
+  for (const point of points.slice(1)) {
+    await page.evaluate('new Promise(requestAnimationFrame)');
+    await send(1, point);
+  }
   await beforeLetGo?.();
   await send(2, points.at(-1)!);
   await session.detach();
