@@ -46,7 +46,7 @@ test('panels are filled in, reordered by dragging and timed, and survive a kill 
 
   await app.restart('/library/storyboards');
   await page.getByRole('button', { name: /^Opening/ }).click();
-  await expect(panelOf(page, 1)).toContainText(/Close-up · 2.5 sec.*Hands on the rope/);
+  await expect(panelOf(page, 1)).toContainText(/Close-up · 2.5 s.*Hands on the rope/);
   await expect(panelOf(page, 1).locator('path')).toHaveCount(1);
   await expect(panelOf(page, 2).locator('img')).toHaveJSProperty('complete', true);
   await expect(panelOf(page, 2).locator('img')).not.toHaveJSProperty('naturalWidth', 0);

@@ -21,7 +21,7 @@ export function PanelCard({ itemId, panel, index, onOpen, onMove }: PanelCardPro
   const { t } = useTranslation();
   const format = useFormat();
   const number = format.number(index + 1);
-  const seconds = format.number(panel.durationSec, { style: 'unit', unit: 'second' });
+  const seconds = t('storyboards.seconds', { value: format.number(panel.durationSec) });
   return (
     <Sheetlet className="flex-row">
       <Touchable
