@@ -74,9 +74,9 @@ test('a kill 10 s into a take loses under 2 s', async ({ app }) => {
 
 test('a take goes on across screens and under the lock screen', async ({ app }) => {
   const { page } = app;
+  await record(app, 1);
   await app.workspace.lock.setPassword(PASSWORD);
   await app.workspace.lock.setAppLock(true, PASSWORD);
-  await record(app, 1);
   await button(page, 'Close').click();
   await page.getByRole('link', { name: 'Music' }).click();
   await expect(button(page, 'New sequence')).toBeVisible();
@@ -166,10 +166,18 @@ test('@phone handles move by pointer and keys, and playback seeks within the tri
 
   await position.click({ position: { x: track.width * 0.75, y: 20 } });
   await expect.poll(() => valueOf(position)).toBeGreaterThan(7400);
+  await position.evaluate((element) => {
+    window.positions = [];
+    new MutationObserver(() => window.positions.push(Number(element.ariaValueNow))).observe(element, {
+      attributeFilter: ['aria-valuenow'],
+    });
+  });
   await button(page, 'Play').click();
-  await expect.poll(() => valueOf(position), { intervals: [50] }).toBeGreaterThan(7700);
+  await expect.poll(() => valueOf(position)).toBe(await valueOf(slider(app, 'Trim start')));
   await expect(button(page, 'Play')).toBeVisible();
-  expect(await valueOf(position)).toBe(await valueOf(slider(app, 'Trim start')));
+  const passed = (await page.evaluate('positions')).slice(0, -1);
+  expect(passed.length).toBeGreaterThan(0);
+  expect(passed.filter((ms) => ms < 7400 || ms > 9001)).toEqual([]);
 });
 
 test('the waveform runs left to right in a right-to-left language', async ({ launch }) => {
