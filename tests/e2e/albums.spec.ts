@@ -1,7 +1,17 @@
 import fs from 'node:fs';
 import { hollowMp4, landscapePng, storePhoto } from '../support/files';
 import { expect, test } from './harness';
-import { button, importInto, pixelSize, playsOn, recordClip, saved, upload } from './support/media';
+import {
+  button,
+  dragThrough,
+  importInto,
+  pixelSize,
+  playsOn,
+  recordClip,
+  saved,
+  stallImport,
+  upload,
+} from './support/media';
 
 test.use({ appOptions: { path: '/library/images' } });
 
@@ -52,7 +62,7 @@ test('dropped files go into the open album', async ({ app }) => {
   expect(rows).toHaveLength(1);
 });
 
-test('the viewer zooms, and steps through the album by button and key', async ({ app }) => {
+test('the viewer zooms, and steps through the album by button, key and swipe @phone', async ({ app }) => {
   const { page, workspace } = app;
   for (const seed of [3, 2, 1]) await storePhoto(workspace, `${seed}.png`, landscapePng(seed));
   await button(page, '1.png').click();
@@ -69,6 +79,11 @@ test('the viewer zooms, and steps through the album by button and key', async ({
   await page.keyboard.press('ArrowRight');
   await expect(title(page)).toHaveValue('3.png');
   await expect(button(page, 'Next')).toBeDisabled();
+  await dragThrough(page, await page.getByRole('img', { name: '3.png' }).boundingBox(), [
+    [0.2, 0.5],
+    [0.7, 0.5],
+  ]);
+  await expect(title(page)).toHaveValue('2.png');
 
   await button(page, 'Back').click();
   await expect(page.getByRole('article')).toHaveCount(3);
@@ -109,24 +124,6 @@ test('a video gets a poster and plays; one without a decoder is kept and names i
 });
 
 test.describe('an import under way', () => {
-  /** Imports three photos, and stops as the second is read, until the returned function is called. */
-  async function stallImport(page) {
-    await page.evaluate(`{
-      const gate = new Promise((resolve) => (window.resumeImport = resolve));
-      const { slice } = File.prototype;
-      File.prototype.slice = function (...range) {
-        const piece = slice.apply(this, range);
-        return this.name === '2.png' ? { arrayBuffer: () => gate.then(() => piece.arrayBuffer()) } : piece;
-      };
-    }`);
-    await importInto(
-      page,
-      [1, 2, 3].map((seed) => upload(`${seed}.png`, landscapePng(seed))),
-    );
-    await expect(page.getByRole('progressbar', { name: 'Importing 2 of 3' })).toBeVisible();
-    return () => page.evaluate('resumeImport()');
-  }
-
   test('is cancelled, keeping what has arrived', async ({ app }) => {
     const resume = await stallImport(app.page);
     await button(app.page, 'Cancel').click();
@@ -154,4 +151,33 @@ test.describe('an import under way', () => {
     await resume();
     await expect.poll(async () => (await workspace.library.counts()).images).toBe(3);
   });
+});
+
+test('photos imported into a locked album are stored encrypted, and are stepped through on one unlock', async ({
+  app,
+}) => {
+  const { page, workspace } = app;
+  const password = 'harbour lights';
+  const album = await workspace.library.createFolder({ area: 'images', parentId: null, name: 'Private' });
+  await workspace.lock.setPassword(password);
+  await workspace.lock.lock([album.id]);
+  await app.open(`/library/images?folder=${album.id}`);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.keyboard.press('Enter');
+
+  await importInto(
+    page,
+    [1, 2].map((seed) => upload(`${seed}.png`, landscapePng(seed))),
+  );
+  await button(page, '2.png').click();
+  await button(page, 'Next').click();
+  await expect.poll(() => pixelSize(page.getByRole('img', { name: '1.png' }))).toEqual([480, 360]);
+
+  const blobs = fs
+    .readdirSync(`${app.dataDir}/blobs`, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile());
+  expect(blobs).toHaveLength(4);
+  for (const { parentPath, name } of blobs) {
+    expect(fs.readFileSync(`${parentPath}/${name}`, 'latin1')).not.toMatch(/IHDR|WEBPVP8/);
+  }
 });

@@ -1,4 +1,4 @@
-import { button, importInto, recordClip, upload } from '../e2e/support/media';
+import { button, importInto, recordClip, stallImport, upload } from '../e2e/support/media';
 import type { Tour } from '../gallery/tour';
 import { hollowMp4, landscapePng, storePhoto } from '../support/files';
 
@@ -18,7 +18,10 @@ export const tour: Tour = {
     await page.getByText('IMG_2041.jpg').waitFor();
     await show('not-imported');
     await button(page, 'Close').click();
+    const resume = await stallImport(page);
     await show('grid');
+    await button(page, 'Cancel').click();
+    await resume();
 
     await button(page, 'North shore').click();
     await page.getByRole('img', { name: 'North shore' }).waitFor();

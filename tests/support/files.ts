@@ -25,7 +25,7 @@ export function landscapePng(seed: number, width = 480, height = 360) {
     );
     if (ridges.length === 0 && Math.hypot(x - width * 0.68, y - height * 0.26) < height * 0.09)
       return [255, 244, 214];
-    const depth = ridges.length === 0 ? 190 + 120 * down : 175 - 42 * ridges.length;
+    const depth = ridges.length === 0 ? 180 + 125 * down : 175 - 42 * ridges.length;
     return [tone(0, depth), tone(1, depth), tone(2.4, depth)];
   });
 }

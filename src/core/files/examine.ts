@@ -23,7 +23,7 @@ export interface Examined {
 }
 
 /** An image is decoded whole, in memory. */
-export const MAX_IMAGE_MB = 100;
+const MAX_IMAGE_MB = 100;
 
 /** Finds out what a file is, and refuses it when it is not of the wanted kind. Files takes anything. */
 export async function examine<Source extends NamedSource>(

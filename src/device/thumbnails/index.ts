@@ -22,10 +22,10 @@ const FORMATS = { jpeg: SaveFormat.JPEG, webp: SaveFormat.WEBP };
 /** Bitmaps lie outside the JavaScript heap, where a batch of them would pile up before a collection. */
 async function borrow<Held extends { release(): void }, Result>(
   held: Held,
-  use: (held: Held) => Promise<Result>,
+  work: (held: Held) => Promise<Result>,
 ): Promise<Result> {
   try {
-    return await use(held);
+    return await work(held);
   } finally {
     held.release();
   }

@@ -2,7 +2,7 @@ import { ZoomIn, ZoomOut } from 'lucide-react-native';
 import { useRef, useState, type ReactNode, type WheelEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+import { ResumableZoom, type PanGestureEvent, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { IconButton } from '@/components/ui';
 import { fitInside } from '@/core/albums/pictures';
 import type { Size } from '@/core/drawing/points';
@@ -20,6 +20,7 @@ interface ZoomableImageProps {
 }
 
 const MAX_ZOOM = 8;
+const SWIPE_DISTANCE = 56;
 const BUTTON_STEP = 2;
 const WHEEL_PIXELS_TO_DOUBLE = 300;
 
@@ -41,6 +42,12 @@ export function ZoomableImage({ itemId, file, label, fallback, onSwipe }: Zoomab
     );
   }
 
+  // The library's own swipe takes only a quick flick.
+  function turnPage({ translationX: across, translationY: down }: PanGestureEvent): void {
+    const zoomed = (zoom.current?.getState().scale ?? 1) > 1.01;
+    if (!zoomed && Math.abs(across) > Math.max(SWIPE_DISTANCE, Math.abs(down))) onSwipe?.(across > 0);
+  }
+
   if (failed) return fallback;
   return (
     <View
@@ -53,14 +60,7 @@ export function ZoomableImage({ itemId, file, label, fallback, onSwipe }: Zoomab
       })}
     >
       {room && (
-        <ResumableZoom
-          ref={zoom}
-          extendGestures
-          maxScale={MAX_ZOOM}
-          onSwipe={(direction) => {
-            if (direction === 'left' || direction === 'right') onSwipe?.(direction === 'right');
-          }}
-        >
+        <ResumableZoom ref={zoom} extendGestures maxScale={MAX_ZOOM} onPanEnd={turnPage}>
           <View style={fitInside(file.picture ?? room, room)}>
             <AttachmentImage
               itemId={itemId}

@@ -22,7 +22,7 @@ export function NoPreview({ file, reason }: PreviewProps & { reason?: string }):
   return (
     <ScrollView className="flex-1 bg-card" contentContainerClassName="grow">
       <Blank
-        area="files"
+        area={file.video ? 'videos' : 'files'}
         title={reason ?? t('files.noPreview')}
         hint={t('files.openInHint')}
         action={{ label: t('files.openIn'), icon: ExternalLink, onPress: () => exportFile(file) }}

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import type { Locator, Page } from '@playwright/test';
+import { landscapePng } from '../../support/files';
 
 export const button = (within: Page | Locator, name: string) =>
   within.getByRole('button', { name, exact: true });
@@ -17,6 +18,24 @@ export async function choose(control: Locator, files) {
 }
 
 export const importInto = (page: Page, files) => choose(button(page, 'Import'), files);
+
+/** Imports three photos, and stops as the second is read, until the returned function is called. */
+export async function stallImport(page: Page) {
+  await page.evaluate(`{
+      const gate = new Promise((resolve) => (window.resumeImport = resolve));
+      const { slice } = File.prototype;
+      File.prototype.slice = function (...range) {
+        const piece = slice.apply(this, range);
+        return this.name === '2.png' ? { arrayBuffer: () => gate.then(() => piece.arrayBuffer()) } : piece;
+      };
+    }`);
+  await importInto(
+    page,
+    [1, 2, 3].map((seed) => upload(`${seed}.png`, landscapePng(seed))),
+  );
+  await page.getByRole('progressbar', { name: 'Importing 2 of 3' }).waitFor();
+  return () => page.evaluate('resumeImport()');
+}
 
 /** Presses a control that saves a file, and gives that file. */
 export async function saved(control: Locator) {
