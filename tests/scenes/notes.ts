@@ -1,4 +1,5 @@
 import type { Tour } from '../gallery/tour';
+import { landscapePng } from '../support/files';
 import { checklist, createNote, heading, insertInNote, noteBody, paragraph } from '../support/notes';
 
 const wave = (row: number) =>
@@ -45,6 +46,17 @@ export const tour: Tour = {
     await noteBody(page).getByRole('button', { name: 'Play' }).waitFor();
     await page.keyboard.type('Slower, with the capo on two.');
     await show('editor');
+
+    const choosing = page.waitForEvent('filechooser');
+    await insertInNote(page, 'Image');
+    await (
+      await choosing
+    ).setFiles({ name: 'quay.png', mimeType: 'image/png', buffer: landscapePng(2, 900, 600) });
+    await noteBody(page).getByRole('button', { name: 'Image' }).click();
+    await page.getByRole('dialog').getByRole('img', { name: 'Image' }).waitFor();
+    await show('image');
+    await page.keyboard.press('Escape');
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
     await page.getByRole('button', { name: 'Back' }).click();
     await page.getByRole('button', { name: 'From a newer version' }).click();

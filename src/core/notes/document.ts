@@ -15,6 +15,8 @@ export const nodeSchema: z.ZodType<NoteNode> = z.looseObject({
   content: z.lazy(() => z.array(nodeSchema)).optional(),
 });
 
+export const BLANK_DOC: NoteNode = { type: 'doc', content: [{ type: 'paragraph' }] };
+
 /** The node and all inside it, in reading order. */
 export function nodesOf(node: NoteNode, found: NoteNode[] = []): NoteNode[] {
   found.push(node);

@@ -1,5 +1,6 @@
 import { NotebookPen } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
+import { BLANK_DOC } from '@/core/notes/document';
 import type { AreaUi } from '../areas/types';
 import { openNewItem } from '../editor/navigation';
 import { NoteEditor } from './NoteEditor';
@@ -15,7 +16,7 @@ export const notesArea: AreaUi = {
     note: {
       Preview: NotePreview,
       Editor: NoteEditor,
-      blank: () => ({ doc: { type: 'doc', content: [{ type: 'paragraph' }] }, attachments: [] }),
+      blank: () => ({ doc: BLANK_DOC, attachments: [] }),
     },
   },
 };

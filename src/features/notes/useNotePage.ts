@@ -1,5 +1,5 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { applyChange, type NoteNode } from '@/core/notes/document';
+import { applyChange, BLANK_DOC, type NoteNode } from '@/core/notes/document';
 import { attachmentsOf } from '@/core/notes/embeds';
 import type { ItemEditor } from '../editor/types';
 import { PageLink, usePageEvent } from './pageLink';
@@ -31,7 +31,8 @@ export function useNotePage(editor: ItemEditor<'note'>): NotePageHandle {
 
   usePageLook(link, starts);
   const load = useEffectEvent(() => {
-    pageDoc.current = editor.payload.doc;
+    const { doc } = editor.payload;
+    pageDoc.current = doc.content?.length ? doc : BLANK_DOC;
     link.load(pageDoc.current);
   });
   // A layout effect, so that no edit of the old content can arrive between its replacement and the new load.

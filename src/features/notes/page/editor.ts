@@ -79,8 +79,7 @@ function reportEdits(editor: Editor): void {
 }
 
 /** Null when the note holds something that this version would drop. */
-export function createEditor(element: HTMLElement, stored: NoteNode): Editor | null {
-  const doc = stored.content?.length ? stored : { ...stored, content: [{ type: 'paragraph' }] };
+export function createEditor(element: HTMLElement, doc: NoteNode): Editor | null {
   if (!fitsSchema(getSchema(EXTENSIONS), doc)) return null;
   const editor = new Editor({
     element,
