@@ -8,7 +8,7 @@ import type { Workspace } from '@/core/workspace/types';
 import { callOverSocket, RPC_PATH } from '@/platform/shared/rpc';
 import { createWorkspaceProxy } from '@/platform/shared/workspaceProxy';
 
-export const CLI = path.resolve(__dirname, '../../../dist/cli.mjs');
+export const CLI = process.env.INSTALLED_CLI ?? path.resolve(__dirname, '../../../dist/cli.mjs');
 
 /** What the desktop process believes about its machine. */
 export interface Conditions {
