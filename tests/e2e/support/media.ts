@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { landscapePng } from '../../support/files';
 
 export const button = (within: Page | Locator, name: string) =>
@@ -73,9 +73,9 @@ export async function playsOn(video: Locator) {
     element.muted = true;
     await element.play();
   });
-  await video
-    .page()
-    .waitForFunction((element: HTMLVideoElement) => element.currentTime > 0.2, await video.elementHandle());
+  await expect
+    .poll(() => video.evaluate((element: HTMLVideoElement) => element.currentTime))
+    .toBeGreaterThan(0.2);
 }
 
 export async function dragThrough(page: Page, area: { x; y; width; height }, shares: number[][], steps = 6) {
