@@ -21,7 +21,7 @@ async function openWithRecogniser(app: App, onDevice: string) {
   const { id } = await createNote(app.workspace, 'Lyrics', [paragraph('Verse:')]);
   await app.open(`/item/note/${id}`);
   await noteBody(app.page).click();
-  await app.page.waitForFunction('window.asked');
+  await expect.poll(() => app.page.evaluate('window.asked')).toBe(true);
   return app.page.getByRole('button', { name: 'Dictate' });
 }
 
@@ -47,7 +47,7 @@ test('speech is written at the caret, on the device, and stops on leaving', asyn
   await expect(noteBody(page)).toHaveText('Verse: the tide turns at six');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.waitForFunction('recognition.aborted');
+  await expect.poll(() => page.evaluate('recognition.aborted')).toBe(true);
   await expect
     .poll(async () => (await app.workspace.library.recent(1))[0]?.preview)
     .toMatchObject({ excerpt: 'Verse: the tide turns at six' });
