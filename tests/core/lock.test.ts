@@ -1,7 +1,16 @@
 import { randomBytes } from 'node:crypto';
+import { rmSync, truncateSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { openTestDevice, PASSWORD } from '../support/core';
-import { addFolder, addNote, filesHolding, notePayload, titlesFound, titlesIn } from '../support/library';
+import {
+  addFolder,
+  addNote,
+  filesHolding,
+  filesUnder,
+  notePayload,
+  titlesFound,
+  titlesIn,
+} from '../support/library';
 
 const MARKER = 'quillmarker';
 const password = { password: PASSWORD };
@@ -116,6 +125,25 @@ describe('a locked folder', () => {
     const { rows } = await device.workspace.library.list({ area: 'notes', folderId: subfolder, limit: 9 });
     expect(rows).toMatchObject([{ title: note.title, locked: true, preview: null }]);
     await expect(device.workspace.trash.add([folder])).rejects.toThrow('lock.needsGrant');
+  });
+
+  test('is encrypted though one of its files has gone missing', async () => {
+    const { device, folder, image } = await withSecrets();
+    rmSync(`${device.dataDir}/blobs/${image.sha256}.png`);
+    await device.workspace.lock.lock([folder]);
+    expect(filesHolding(device.dataDir, MARKER)).toEqual([]);
+  });
+
+  test('with a damaged file unlocks, says so once, and keeps that file', async () => {
+    const { device, folder } = await withSecrets();
+    await device.workspace.lock.lock([folder]);
+    const [file] = filesUnder(`${device.dataDir}/blobs`);
+    truncateSync(file, 100_000);
+    await device.workspace.lock.grant(folder, password);
+    await expect(device.workspace.lock.unlock([folder])).rejects.toThrow('core.damagedMedia');
+    await device.device.settler.settle();
+    expect(await titlesFound(device.workspace, MARKER)).toHaveLength(1);
+    expect(filesUnder(`${device.dataDir}/blobs`)).toEqual([file]);
   });
 
   test('names an unlocked item that holds the same media', async () => {

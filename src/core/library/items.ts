@@ -52,7 +52,7 @@ export function createItemsApi(window: AppWindow): ItemsApi {
     if (text.length > MAX_PAYLOAD_LENGTH) throw new AppError('core.tooLarge');
     const named = [...new Set(definition.attachmentIds(parsed.data))];
     const readable = named.length > 0 && row && stateOf(row) !== TOMBSTONE && access.canOpen(row);
-    const stored = new Map(readable ? access.content(row).attachments.map((each) => [each.id, each]) : []);
+    const stored = new Map(readable ? access.attachments(row).map((each) => [each.id, each]) : []);
     const attachments = named.map((attachmentId) => {
       const attachment = stored.get(attachmentId) ?? holds.find(id, attachmentId)?.attachment;
       if (!attachment) throw new AppError('core.missingMedia');

@@ -2,7 +2,7 @@ import { AppError } from '../errors';
 import type { Crypto } from '../ports';
 import type { RecordRow } from '../records/rows';
 import type { RecordStore } from '../records/store';
-import type { PlainContent } from '../records/types';
+import type { PlainContent, StoredAttachment } from '../records/types';
 import { LIVE, stateOf, TOMBSTONE } from '../records/versions';
 import { openContent, openHead, type Head } from './sealing';
 import type { Keys } from './vaults';
@@ -64,6 +64,12 @@ export class Access {
     if (!content) throw new AppError('core.gone');
     if (content.form === 'plain') return content;
     return openContent(this.crypto, this.keyFor(content.vaultId) as Uint8Array, content);
+  }
+
+  /** Without opening the payload. */
+  attachments(row: RecordRow): StoredAttachment[] {
+    this.require(row);
+    return this.head(row)?.attachments ?? this.content(row).attachments;
   }
 
   grant(gateId: string, keys: Keys): void {

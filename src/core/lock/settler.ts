@@ -1,8 +1,10 @@
+import { hasCode } from '../errors';
 import { createQueue } from '../jobs/queue';
 import type { BlobStore } from '../media/blobs';
 import { attachmentSink, openStored, type HeldAttachment } from '../media/cipher';
 import type { Holds } from '../media/holds';
-import { piecesOf } from '../media/upload';
+import type { BlobReader } from '../media/types';
+import { bytesSource, piecesOf } from '../media/upload';
 import type { Ports } from '../ports';
 import { metaOf, type RecordRow } from '../records/rows';
 import type { RecordStore } from '../records/store';
@@ -14,6 +16,7 @@ type Progress = (done: number, total: number) => void;
 type Conversions = Map<string, HeldAttachment>;
 
 const BATCH = 25;
+const NO_BYTES: BlobReader = { ...bytesSource(new Uint8Array()), close: async () => undefined };
 
 /**
  * Brings stored bytes in line with protection: encrypts what is protected, decrypts what no longer is,
@@ -59,8 +62,11 @@ export class Settler {
       for (let start = 0; start < queued.length; start += BATCH) {
         const ids = queued.slice(start, start + BATCH).map(({ id }) => id);
         for (const id of ids)
-          await this.convertRecord(id, conversions, advance).catch((error) => failures.push(error));
-        this.records.write(() => ids.forEach((id) => this.store(id, conversions)));
+          await this.convertRecord(id, conversions, advance).catch((error: unknown) => {
+            failures.push(error);
+            if (hasCode(error, 'core.damagedMedia')) this.dequeue(id);
+          });
+        this.storeBatch(ids, conversions);
         await this.convertHolds(conversions);
         for (const { release } of conversions.values()) release();
         conversions.clear();
@@ -75,6 +81,12 @@ export class Settler {
     await this.blobs.collect();
     this.scrub();
     if (failures.length > 0) throw failures[0];
+  }
+
+  /** False when it was not queued. Ciphertext that is damaged will never decrypt, and is left as it is. */
+  private dequeue(id: string): boolean {
+    const sql = 'DELETE FROM unsettled WHERE seq = (SELECT seq FROM records WHERE id = ?) RETURNING seq';
+    return this.ports.database.all(sql, [id]).length > 0;
   }
 
   private plain(id: string): { row: RecordRow; content: PlainContent } | undefined {
@@ -95,10 +107,20 @@ export class Settler {
     }
   }
 
+  /** Wiping each item's terms from the index is slow, and the scrub that follows rewrites the index anyway. */
+  private storeBatch(ids: string[], conversions: Conversions): void {
+    const setSecureDelete = (on: number): void =>
+      this.ports.database.run(`INSERT INTO search (search, rank) VALUES ('secure-delete', ${on})`);
+    this.records.write(() => {
+      setSecureDelete(0);
+      for (const id of ids) this.store(id, conversions);
+      setSecureDelete(1);
+    });
+  }
+
   /** Read afresh, since it may have been saved again while its blobs were converted. */
   private store(id: string, conversions: Conversions): void {
-    this.ports.database.run('DELETE FROM unsettled WHERE seq = (SELECT seq FROM records WHERE id = ?)', [id]);
-    const found = this.plain(id);
+    const found = this.dequeue(id) && this.plain(id);
     if (!found) return;
     const { row, content } = found;
     const attachments = content.attachments.map((attachment) =>
@@ -132,7 +154,9 @@ export class Settler {
   ): Promise<void> {
     if (conversions.has(attachment.blob)) return;
     const { crypto } = this.ports;
-    const reader = await openStored(crypto, this.blobs, attachment);
+    // A file that has gone missing becomes an empty one, or its record could never be encrypted.
+    const missing = (await this.blobs.size(attachment.blob)) === null;
+    const reader = missing ? NO_BYTES : await openStored(crypto, this.blobs, attachment);
     try {
       const sink = attachmentSink(
         crypto,

@@ -20,6 +20,8 @@ const HAS_EQUIVALENT = new RegExp(`[${Object.keys(EQUIVALENTS).join('')}]`, 'g')
 
 /** Text as space-separated terms, the same for the index, the query and the highlighting. */
 export function fold(text: string): string {
+  // Highlighting folds word by word, and most words need nothing more.
+  if (/^[a-z0-9]+$/i.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

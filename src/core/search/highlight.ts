@@ -9,7 +9,6 @@ const SNIPPET_LENGTH = 160;
 
 /** Returns a function that splits text into runs, marking the words that the phrases match. */
 export function createHighlighter(phrases: Phrase[]): (text: string, asSnippet: boolean) => TextRun[] {
-  const folded = new Map<string, string>();
   const finder = wordFinder();
 
   function matches(text: string, asSnippet: boolean): [number, number][] {
@@ -18,8 +17,7 @@ export function createHighlighter(phrases: Phrase[]): (text: string, asSnippet: 
     finder.lastIndex = 0;
     for (let word = finder.exec(text); word; word = finder.exec(text)) {
       if (asSnippet && found[0] && word.index > found[0][0] + SNIPPET_LENGTH) break;
-      const term = folded.get(word[0]) ?? fold(word[0]);
-      folded.set(word[0], term);
+      const term = fold(word[0]);
       words.push({ term, start: word.index });
       for (const phrase of phrases) {
         if (!term.startsWith(phrase[phrase.length - 1] ?? '') || words.length < phrase.length) continue;

@@ -53,7 +53,7 @@ export class AppWindow implements Session {
   attachment(itemId: string, attachmentId: string): StoredAttachment {
     this.requireUnlocked();
     const row = this.device.records.row(itemId);
-    const stored = row && stateOf(row) !== TOMBSTONE ? this.access.content(row).attachments : [];
+    const stored = row && stateOf(row) !== TOMBSTONE ? this.access.attachments(row) : [];
     const found =
       stored.find(({ id }) => id === attachmentId) ?? this.holds.find(itemId, attachmentId)?.attachment;
     if (!found) throw new AppError('core.missingMedia');

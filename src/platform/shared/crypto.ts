@@ -1,5 +1,6 @@
 import type * as NodeCrypto from 'node:crypto';
 import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { base64urlnopad } from '@scure/base';
 import type { Crypto } from '@/core/ports';
 
 /** The part of `node:crypto` that react-native-quick-crypto also implements. */
@@ -19,9 +20,8 @@ export type CryptoLibrary = Pick<
 
 const KEY_BYTES = 32;
 const TAG_BYTES = 16;
-// Both libraries take X25519 keys as DER, which is a fixed header before the raw key (RFC 8410).
+// Both libraries take a lone X25519 private key only as DER: this header, then the raw key (RFC 8410).
 const PRIVATE_KEY_HEADER = hexToBytes('302e020100300506032b656e04220420');
-const PUBLIC_KEY_HEADER = hexToBytes('302a300506032b656e032100');
 
 /** A `Buffer`'s `slice` and `toJSON` differ from a plain array's, so none is handed to the core. */
 function plain(bytes: Uint8Array): Uint8Array {
@@ -29,11 +29,19 @@ function plain(bytes: Uint8Array): Uint8Array {
 }
 
 export function createCrypto(library: CryptoLibrary): Crypto {
-  const der = (header: Uint8Array, key: Uint8Array): Buffer => concatBytes(header, key) as Buffer;
-  const importPrivate = (key: Uint8Array): NodeCrypto.KeyObject =>
-    library.createPrivateKey({ key: der(PRIVATE_KEY_HEADER, key), format: 'der', type: 'pkcs8' });
+  // Decoding DER costs ten key agreements, and one vault key opens thousands of records.
+  const imported = new WeakMap<Uint8Array, NodeCrypto.KeyObject>();
+  function importPrivate(key: Uint8Array): NodeCrypto.KeyObject {
+    const der = concatBytes(PRIVATE_KEY_HEADER, key) as Buffer;
+    const object = imported.get(key) ?? library.createPrivateKey({ key: der, format: 'der', type: 'pkcs8' });
+    imported.set(key, object);
+    return object;
+  }
   const importPublic = (key: Uint8Array): NodeCrypto.KeyObject =>
-    library.createPublicKey({ key: der(PUBLIC_KEY_HEADER, key), format: 'der', type: 'spki' });
+    library.createPublicKey({
+      key: { kty: 'OKP', crv: 'X25519', x: base64urlnopad.encode(key) },
+      format: 'jwk',
+    });
   const randomBytes = (length: number): Uint8Array => plain(library.randomBytes(length));
 
   return {
@@ -68,8 +76,8 @@ export function createCrypto(library: CryptoLibrary): Crypto {
       return plain(message);
     },
     keyPair(privateKey = randomBytes(KEY_BYTES)) {
-      const spki = library.createPublicKey(importPrivate(privateKey)).export({ format: 'der', type: 'spki' });
-      return { privateKey, publicKey: plain(spki).slice(-KEY_BYTES) };
+      const { x = '' } = importPrivate(privateKey).export({ format: 'jwk' });
+      return { privateKey, publicKey: base64urlnopad.decode(x) };
     },
     sharedSecret: (privateKey, publicKey) =>
       plain(
