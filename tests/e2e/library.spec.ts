@@ -106,7 +106,7 @@ test('a long list is drawn in part, and read to its end', async ({ app, app: { p
 
 test('the trash restores a folder with its contents, erases and empties', async ({ app, app: { page } }) => {
   const folder = await addFolder(app, 'Songs');
-  await addNote(app, 'Harbour', '', folder.id);
+  await addNote(app, 'Harbour', 'Words', folder.id);
   const loose = [await addNote(app, 'Draft'), await addNote(app, 'Scrap')];
   await app.workspace.trash.add(loose.map(({ id }) => id));
   await app.open(`/library/notes?folder=${folder.id}`);
@@ -236,7 +236,7 @@ test('a locked folder shows nothing of itself, and closes again when it is left'
   const password = 'harbour lights';
   const diary = await addFolder(app, 'Diary');
   const inner = await addFolder(app, 'Hidden year', diary.id);
-  await addNote(app, 'Hidden entry', '', inner.id);
+  await addNote(app, 'Hidden entry', 'Words', inner.id);
   await addNote(app, 'Plain');
   await app.workspace.lock.setPassword(password);
   await app.workspace.lock.lock([diary.id]);
@@ -290,4 +290,13 @@ test('on a full disk, a rename says why it failed and keeps what was typed', asy
   await app.setFreeBytes(null);
   await button(page, 'Save').click();
   await expect(button(page, 'Harbour song')).toBeVisible();
+});
+
+test('columns run from the right in Arabic', async ({ launch }) => {
+  const app = await launch({ settings: { language: 'ar' }, path: null });
+  await addNote(app, 'Older');
+  await addNote(app, 'Newer');
+  await app.open('/library/notes');
+  const left = async (title: string) => (await card(app.page, title).boundingBox())!.x;
+  await expect.poll(async () => (await left('Newer')) - (await left('Older'))).toBeGreaterThan(300);
 });

@@ -18,7 +18,7 @@ export { arrowKeyProps, webProps } from './primitives/webProps';
 export { ActionMenu } from './sheets/ActionMenu';
 export { Dialog } from './sheets/Dialog';
 export { Layer } from './sheets/Layer';
-export { Menu, MenuList, type Anchor } from './sheets/Menu';
+export { Menu, type Anchor } from './sheets/Menu';
 export { Sheet } from './sheets/Sheet';
 export * from './themed';
 export type { Action, MenuEntry } from './types';

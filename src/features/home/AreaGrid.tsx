@@ -16,6 +16,7 @@ const STEPS = [
   { columns: 6, from: 860 },
   { columns: 4, from: 560 },
   { columns: 3, from: 350 },
+  { columns: 2, from: 260 },
 ];
 
 export function AreaGrid({ width }: { width: number }): ReactNode {
@@ -24,7 +25,7 @@ export function AreaGrid({ width }: { width: number }): ReactNode {
   const format = useFormat();
   const counts = useAreaCounts();
 
-  const columns = STEPS.find(({ from }) => width >= from)?.columns ?? 2;
+  const columns = STEPS.find(({ from }) => width >= from)?.columns ?? 1;
   return (
     <View className="flex-row flex-wrap">
       {AREAS.map((area) => {

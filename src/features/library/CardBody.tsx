@@ -87,11 +87,11 @@ export const RowBody = memo(function RowBody({
         {excerpt ?? (!pictured && <Preview entry={entry} />)}
         <View className="mt-auto flex-row items-center gap-1.5">
           {showArea && <Glyph icon={AREA_ICONS[entry.area]} size={14} color={areas[entry.area].tint} />}
-          <Label variant="small" tone="soft" numberOfLines={1} className="shrink">
+          <Label variant="small" tone="soft" className="shrink">
             {showArea ? `${t(`common.areas.${entry.area}`)} · ${note}` : note}
           </Label>
           {folderName ? (
-            <View className="flex-1 flex-row items-center gap-1 ps-2">
+            <View className="min-w-20 flex-1 flex-row items-center gap-1 ps-2">
               <Glyph icon={Folder} size={13} tone="soft" />
               <Label variant="small" tone="soft" userText numberOfLines={1} className="shrink">
                 {folderName}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useTextScale } from '@/components/ui';
 import type { Entry } from '@/core/library/types';
 import { columnsFor, GUTTER } from './columns';
@@ -16,6 +16,11 @@ interface CardListProps {
   onEndReached?(): void;
   /** The Delete key, on the selection or else on the card in focus. */
   onDelete?(entries: Entry[]): void;
+}
+
+/** FlashList places its columns from the left, which the web does not mirror. */
+function Cell({ style: { left, ...style }, ...view }: ViewProps & { style: ViewStyle }): ReactNode {
+  return <View {...view} style={[style, { start: left }]} />;
 }
 
 /** A virtualised list of cards, in as many columns as fit. */
@@ -44,6 +49,7 @@ export function CardList({
         <FlashList
           data={entries}
           numColumns={columns}
+          CellRendererComponent={Cell}
           keyExtractor={(entry) => entry.id}
           getItemType={(entry) => entry.kind}
           renderItem={({ item }) => <View className="grow p-1.5">{renderCard(item, columns)}</View>}

@@ -2,9 +2,9 @@ import { CheckCheck, X } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton, Label, useIsWide, type MenuEntry } from '@/components/ui';
+import { Button, IconButton, Label, Sheetlet, useIsWide, type MenuEntry } from '@/components/ui';
 import { reportError } from '@/components/ui/feedback';
-import { useTheme } from '@/theme';
+
 import type { PagedEntries } from './usePagedEntries';
 import type { Selection } from './useSelection';
 
@@ -19,16 +19,16 @@ export function SelectionBar({
   actions: MenuEntry[];
 }): ReactNode {
   const { t } = useTranslation();
-  const { shadows } = useTheme();
+
   const isWide = useIsWide();
   const count = selection.entries.length;
   return (
     <View pointerEvents="box-none" className="absolute inset-x-0 bottom-4 items-center px-3">
-      <View
+      <Sheetlet
+        floating
         role="toolbar"
         aria-label={t('library.select')}
-        className="w-full max-w-2xl flex-row items-center rounded-control border border-outline bg-sheet p-1.5"
-        style={{ boxShadow: shadows.floating }}
+        className="w-full max-w-2xl flex-row items-center p-2"
       >
         <IconButton icon={X} label={t('common.cancel')} onPress={selection.end} />
         <Label role="status" variant="label" className="flex-1">
@@ -46,7 +46,7 @@ export function SelectionBar({
             <IconButton key={action.label} {...action} tone={danger ? 'danger' : 'text'} />
           ),
         )}
-      </View>
+      </Sheetlet>
     </View>
   );
 }

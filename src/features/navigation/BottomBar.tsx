@@ -40,7 +40,7 @@ export function BottomBar(): ReactNode {
           >
             <View className={`mb-1.5 h-[3px] w-8 rounded-chip ${here ? 'bg-accent' : ''}`} />
             <Glyph icon={icon} size={22} tone={here ? 'accent' : 'soft'} />
-            <Label variant="small" tone={here ? 'text' : 'soft'} numberOfLines={1}>
+            <Label variant="tab" tone={here ? 'text' : 'soft'} numberOfLines={1}>
               {label}
             </Label>
           </Touchable>

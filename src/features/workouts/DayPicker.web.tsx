@@ -5,7 +5,7 @@ import { useTheme } from '@/theme';
 import type * as Phone from './DayPicker';
 
 export const DayPicker: typeof Phone.DayPicker = ({ label, value, onChange }) => {
-  const { colors, scheme } = useTheme();
+  const { colors, scheme, borderWidth } = useTheme();
   const { fontFamily, fontSize } = useTextStyle('body');
   // A half-typed date is not a day yet; leaving the field shows the stored one again.
   const [typed, setTyped] = useState<string | null>(null);
@@ -20,8 +20,8 @@ export const DayPicker: typeof Phone.DayPicker = ({ label, value, onChange }) =>
         if (daySchema.safeParse(target.value).success) onChange(target.value);
       }}
       onBlur={() => setTyped(null)}
-      className="min-h-11 rounded-control border border-solid border-outline bg-card px-3"
-      style={{ fontFamily, fontSize, color: colors.text, colorScheme: scheme }}
+      className="min-h-11 rounded-control border-solid border-outline bg-card px-3"
+      style={{ fontFamily, fontSize, borderWidth, color: colors.text, colorScheme: scheme }}
     />
   );
 };

@@ -33,7 +33,7 @@ export function TrendChart({ weighIns }: { weighIns: PayloadOf<'weighIn'>[] }): 
   const dots = points.map(({ x, y }) => ({ cx: INSET + x * (width - 2 * INSET), cy: yOf(y) }));
   const line = dots.map(({ cx, cy }) => `${cx},${cy}`).join(' ');
   const small = (text: string): ReactNode => (
-    <Label variant="small" tone="soft">
+    <Label variant="small" tone="soft" userText>
       {text}
     </Label>
   );

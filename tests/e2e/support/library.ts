@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { Area } from '@/core/kinds/areas';
+import { notePayload } from '../../support/library';
 import type { App } from './app';
 
-export function addNote(app: App, title: string, text = '', folderId: string | null = null) {
-  const paragraph = { type: 'paragraph', content: text ? [{ type: 'text', text }] : [] };
-  const payload = { doc: { type: 'doc', content: [paragraph] }, attachments: [] };
-  return app.workspace.items.create({ kind: 'note', folderId, title, payload });
+export function addNote(app: App, title: string, text = 'Words', folderId: string | null = null) {
+  return app.workspace.items.create({ kind: 'note', folderId, title, payload: notePayload(text) });
 }
 
 export function addFolder(app: App, name: string, parentId: string | null = null, area: Area = 'notes') {

@@ -16,7 +16,7 @@ const dismiss = (): void => useFeedback.setState({ toast: null });
 
 export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
   const toast = useFeedback((state) => state.toast);
-  const { colors, radii } = useTheme();
+  const { colors, radii, borderWidth, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const lift = useIsWide() ? 16 : PHONE_LIFT;
 
@@ -46,7 +46,8 @@ export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
         maxWidth: 440,
         backgroundColor: colors.sheet,
         borderColor: colors.outline,
-        borderWidth: 1,
+        borderWidth,
+        boxShadow: shadows.floating,
         borderRadius: radii.control,
       }}
       contentStyle={{ marginVertical: 4 }}

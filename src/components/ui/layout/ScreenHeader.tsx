@@ -36,7 +36,7 @@ export function ScreenHeader({ title, caption, back, actions }: ScreenHeaderProp
       )}
       <View className="flex-1">
         {caption ? (
-          <Label variant="caption" tone="soft" numberOfLines={1}>
+          <Label variant="caption" tone="soft" numberOfLines={3}>
             {caption}
           </Label>
         ) : null}

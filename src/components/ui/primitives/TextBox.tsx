@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { useFormat } from '@/i18n/useFormat';
 import { useTheme } from '@/theme';
 import { useTextStyle } from '../themed';
 
@@ -11,6 +12,8 @@ export interface TextBoxProps extends TextInputProps {
 /** A bare input in the theme's type and colours. Its label is its name, and is not drawn. */
 export function TextBox({ label, style, ...rest }: TextBoxProps): ReactNode {
   const { colors, scheme } = useTheme();
+  // An input would otherwise align itself by its own letters, and to the left while it has none.
+  const textAlign = useFormat().isRtl ? 'right' : 'left';
   const type = useTextStyle('body');
   return (
     <TextInput
@@ -21,7 +24,7 @@ export function TextBox({ label, style, ...rest }: TextBoxProps): ReactNode {
       // iOS draws the caret in the selection's colour.
       selectionColor={Platform.OS === 'ios' ? colors.caret : colors.textSelection}
       keyboardAppearance={scheme}
-      style={[type, { color: colors.text }, style]}
+      style={[type, { color: colors.text, textAlign }, style]}
       {...rest}
     />
   );

@@ -27,7 +27,7 @@ interface MenuListProps {
   onClose(): void;
 }
 
-export function MenuList({ label, entries, onClose }: MenuListProps): ReactNode {
+function MenuList({ label, entries, onClose }: MenuListProps): ReactNode {
   function choose(entry: MenuEntry): void {
     onClose();
     // Once the focus is back on the opener, so that a dialog which this opens returns it there too.
