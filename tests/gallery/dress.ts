@@ -37,9 +37,11 @@ export async function dress(app: App, { theme = 'light', language = 'en', typefa
   await app.workspace.settings.update({ theme, language, typeface: typeface ?? null });
   const face = faceFor(typeface ?? THEMES[theme].typeface, LANGUAGES[language].script);
   await app.page.waitForFunction(
-    `document.documentElement.lang === '${language}' &&
-     document.documentElement.style.getPropertyValue('--color-accent') === '${THEMES[theme].colors.accent}' &&
-     ${face ? `[...document.fonts].some((font) => font.family.includes('${face}') && font.status === 'loaded')` : true}`,
+    ({ language, accent, face }) =>
+      document.documentElement.lang === language &&
+      document.documentElement.style.getPropertyValue('--color-accent') === accent &&
+      (!face || [...document.fonts].some((font) => font.family.includes(face) && font.status === 'loaded')),
+    { language, accent: THEMES[theme].colors.accent, face },
   );
   await settle(app.page);
 }
