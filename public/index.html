@@ -30,9 +30,13 @@
       ::selection {
         background: var(--color-text-selection);
       }
-      :focus-visible {
+      :focus-visible,
+      .focus-host:has(:focus-visible) {
         outline: 2px solid var(--color-focus);
         outline-offset: 2px;
+      }
+      .focus-host :focus-visible {
+        outline: none;
       }
       /* Interface text follows the interface. The user's own keeps its direction, and lines up with the rest. */
       [dir='auto']:not(.user-text, input, textarea) {
