@@ -21,6 +21,7 @@ function watchPointers(first: PointerAreaProps['onPointer']) {
   return {
     // A pan that starts at once keeps scroll views and the back swipe from taking the touch.
     gesture: Gesture.Pan()
+      .withTestId('pointers')
       .minDistance(0)
       .runOnJS(true)
       .onTouchesDown(report('down'))
@@ -39,11 +40,7 @@ export function PointerArea({ label, onPointer, children }: PointerAreaProps) {
   useLayoutEffect(() => reportTo(onPointer));
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        aria-label={label}
-        collapsable={false}
-        style={[StyleSheet.absoluteFill, { overflow: 'hidden', direction: 'ltr' }]}
-      >
+      <View collapsable={false} style={[StyleSheet.absoluteFill, { overflow: 'hidden', direction: 'ltr' }]}>
         {children}
       </View>
     </GestureDetector>
