@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ChoiceGroup, Sheet } from '@/components/ui';
-import { chordName, pitchName } from '@/core/music/harmony';
+import { pitchName } from '@/core/music/harmony';
 import { MAX_CHORD_BEATS, PITCHES, QUALITIES, type Chord, type Key } from '@/core/music/sequence';
 import { useFormat } from '@/i18n/useFormat';
 
 const BEATS = Array.from({ length: MAX_CHORD_BEATS }, (_, index) => index + 1);
 
 interface ChordSheetProps {
+  index: number;
   chord: Chord;
   musicKey: Key;
   onChange(chord: Chord): void;
@@ -17,11 +18,18 @@ interface ChordSheetProps {
   onClose(): void;
 }
 
-export function ChordSheet({ chord, musicKey, onChange, onRemove, onClose }: ChordSheetProps): ReactNode {
+export function ChordSheet({
+  index,
+  chord,
+  musicKey,
+  onChange,
+  onRemove,
+  onClose,
+}: ChordSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Sheet open title={chordName(chord, musicKey)} onClose={onClose}>
+    <Sheet open title={t('music.chord', { number: format.number(index + 1) })} onClose={onClose}>
       <ChoiceGroup
         label={t('music.root')}
         options={PITCHES.map((value) => ({ value, label: pitchName(value, musicKey) }))}

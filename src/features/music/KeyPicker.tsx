@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChoiceGroup, Label, Sheet } from '@/components/ui';
 import { pitchName } from '@/core/music/harmony';
 import { MODES, PITCHES, type Key } from '@/core/music/sequence';
+import { useFormat } from '@/i18n/useFormat';
 
 const MODE_NAMES = { major: 'music.qualities.M', minor: 'music.qualities.m' } as const;
 
 export function KeyPicker({ value, onChange }: { value: Key; onChange(key: Key): void }): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const name = t(`music.keyNames.${value.mode}`, { tonic: pitchName(value.tonic, value) });
+  // In right-to-left text, a sharp or flat stays after its letter only if a left-to-right mark follows.
+  const mark = useFormat().isRtl ? '\u200e' : '';
+  const name = t(`music.keyNames.${value.mode}`, { tonic: pitchName(value.tonic, value) + mark });
   return (
     <>
       <Chip icon={ChevronDown} label={`${t('music.key')}: ${name}`} onPress={() => setOpen(true)} />

@@ -41,8 +41,9 @@ export const Progression = memo(function Progression({
         onOpen={setOpenIndex}
         onAdd={() => onChange(addChord)}
       />
-      {openChord && (
+      {openIndex !== null && openChord && (
         <ChordSheet
+          index={openIndex}
           chord={openChord}
           musicKey={sequence.key}
           onChange={(chord) => replaceOpenChord([chord])}

@@ -1,8 +1,9 @@
+import { ChevronUp } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { IconButton, Label, Notice, Sheet, Touchable } from '@/components/ui';
+import { IconButton, Label, Notice, Sheet } from '@/components/ui';
 import { toast } from '@/components/ui/feedback';
 import { openItem } from '../editor/navigation';
 import { PermissionHost } from '../permissions/PermissionHost';
@@ -48,16 +49,13 @@ function Bar({ onStop }: { onStop(): void }): ReactNode {
   const { toggle, stop } = useTakeActions(onStop);
   return (
     <Strip>
-      <View className="flex-row items-center gap-2">
-        <Touchable
-          label={t('recordings.recorder')}
-          onPress={() => setExpanded(true)}
-          className="min-h-11 flex-1 flex-row items-center gap-3 rounded-control px-2"
-        >
+      <View className="flex-row items-center gap-1">
+        <IconButton icon={ChevronUp} label={t('recordings.recorder')} onPress={() => setExpanded(true)} />
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
           <TakePhase />
           <TakeClock variant="label" />
-        </Touchable>
-        <LevelMeter segments={9} className="h-5 w-16" />
+        </View>
+        <LevelMeter segments={9} className="h-5 w-14" />
         <IconButton {...toggle} />
         <IconButton {...stop} tone="onAccent" className="bg-accent" />
       </View>
