@@ -9,8 +9,41 @@ import type { Seen } from './ledger';
 export const password = 'harbour lights';
 const DAY_MS = 86_400_000;
 
+const HABITS = [
+  ['edit', 'trash', 'restore'],
+  ['edit', 'trash', 'restore', 'erase', 'expire'],
+  ['edit', 'lock', 'unlock'],
+  ['edit', 'lock', 'unlock', 'move', 'write'],
+  ['edit', 'nest', 'rename', 'trash', 'restore', 'folder', 'lock'],
+  [
+    'edit',
+    'trash',
+    'restore',
+    'erase',
+    'expire',
+    'lock',
+    'unlock',
+    'move',
+    'nest',
+    'rename',
+    'write',
+    'folder',
+  ],
+];
+
+/** A history that does few kinds of thing, to few records, meets the rare orders of them far more often. */
+export function pickHabits(chance: Chance): string[] {
+  return chance.pick(HABITS)!;
+}
+
 /** Does one thing on one device, through the same calls as the interface. Returns what it was. */
-export async function act(member: Member, seen: Seen[], chance: Chance, title: string): Promise<string> {
+export async function act(
+  member: Member,
+  seen: Seen[],
+  chance: Chance,
+  title: string,
+  habits: string[],
+): Promise<string> {
   const { library, items, trash, lock, media } = member.workspace;
   const live = seen.filter((record) => stateOf(record) === LIVE);
   const folders = live.filter(({ kind }) => kind === 'folder');
@@ -58,29 +91,27 @@ export async function act(member: Member, seen: Seen[], chance: Chance, title: s
     targets: Seen[] | null,
     run: (id: string) => Promise<unknown>,
   ][] = [
-    [notes.length < 2 ? 12 : 1, 'write', null, write],
-    [
-      folders.length < 3 ? 5 : 0,
-      'folder',
-      null,
-      () => library.createFolder({ area: 'notes', parentId: place, name: title }),
-    ],
-    [12, 'edit', notes, edit],
+    [1, 'write', null, write],
+    [1, 'folder', null, () => library.createFolder({ area: 'notes', parentId: place, name: title })],
+    [5, 'edit', notes, edit],
     [1, 'rename', folders, (id) => library.rename(id, title)],
     [3, 'move', notes, move],
-    [4, 'move', folders, move],
+    [8, 'nest', folders, move],
     [3, 'trash', live, (id) => trash.add([id])],
-    [3, 'restore', trashed, (id) => trash.restore([id])],
+    [2, 'restore', trashed, (id) => trash.restore([id])],
     [1, 'erase', trashed, (id) => trash.erase([id])],
     [1, 'expire', trashed, waitAMonth],
     [3, 'lock', live, (id) => lock.lock([id])],
-    [3, 'unlock', live.filter(isProtected), (id) => lock.unlock([id])],
+    [4, 'unlock', live.filter(isProtected), (id) => lock.unlock([id])],
   ];
-  const possible = deeds.filter(([, , targets]) => targets?.length !== 0);
+  const possible = deeds.filter(([, name, targets]) => habits.includes(name) && targets?.length !== 0);
+  if (possible.length === 0) return act(member, seen, chance, title, ['write']);
   const [, name, targets, run] = chance.pick(
     possible.flatMap((deed) => Array<typeof deed>(deed[0]).fill(deed)),
   )!;
-  const target = targets && chance.pick(targets);
+  // Originals are chosen more often than their copies, so that devices collide.
+  const target =
+    targets && chance.pick(targets.flatMap((each) => Array<Seen>(each.copyOf ? 1 : 4).fill(each)));
 
   for (const { id } of seen.filter(isProtected)) {
     if (!(await lock.gate(id))?.open) await lock.grant(id, { password });
