@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Layer, Notice, Screen } from '@/components/ui';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Backdrop, Layer, Notice, ScreenHeader } from '@/components/ui';
 import { errorMessage } from '@/components/ui/feedback';
 import { workspace } from '@/device/connection';
 import type { PdfProps } from '@/device/pdf';
@@ -30,25 +31,28 @@ export function SignScreen({ file, pdf, onClose }: SignScreenProps): ReactNode {
 
   return (
     <Layer label={t('seal.sign')} onClose={onClose}>
-      <Screen title={t('seal.sign')} back={onClose}>
-        {pages.data && signatures.data ? (
-          <SigningDesk
-            file={file}
-            pdf={pdf}
-            pages={pages.data}
-            signatures={signatures.data}
-            onSealed={onClose}
-          />
-        ) : (
-          <View className="w-full max-w-xl flex-1 justify-center self-center p-[18px]">
-            {error ? (
-              <Notice tone="danger" message={errorMessage(error)} />
-            ) : (
-              <ActivityIndicator aria-label={t('seal.sign')} color={colors.accent} />
-            )}
-          </View>
-        )}
-      </Screen>
+      <Backdrop>
+        <SafeAreaView style={{ flex: 1 }}>
+          <ScreenHeader title={t('seal.sign')} back={onClose} />
+          {pages.data && signatures.data ? (
+            <SigningDesk
+              file={file}
+              pdf={pdf}
+              pages={pages.data}
+              signatures={signatures.data}
+              onSealed={onClose}
+            />
+          ) : (
+            <View className="w-full max-w-xl flex-1 justify-center self-center p-[18px]">
+              {error ? (
+                <Notice tone="danger" message={errorMessage(error)} />
+              ) : (
+                <ActivityIndicator aria-label={t('seal.sign')} color={colors.accent} />
+              )}
+            </View>
+          )}
+        </SafeAreaView>
+      </Backdrop>
     </Layer>
   );
 }
