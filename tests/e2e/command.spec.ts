@@ -1,14 +1,18 @@
-import { execFile, spawn } from 'node:child_process';
+import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { chromium, type TestInfo } from '@playwright/test';
 import Sqlite from 'better-sqlite3';
 import { version } from '../../package.json';
 import { expect, test } from './harness';
+import { browserOptions } from './support/browser';
 import { CLI, connectWindow } from './support/desktop';
 
 const SAFE_FLAGS = ['--loopback', '--no-keyring'];
+const started: ChildProcess[] = [];
+test.afterEach(() => started.splice(0).forEach((child) => child.kill()));
 
 function command(...args: string[]) {
   return new Promise<{ code: unknown; stdout: string; stderr: string }>((resolve) =>
@@ -55,32 +59,68 @@ test('a library from a newer version is refused untouched', async ({}, testInfo)
   expect(fs.readFileSync(file)).toEqual(before);
 });
 
-test('it opens a private app window for each start, and ends after the last has closed', async ({}, testInfo) => {
-  test.skip(process.platform === 'win32', 'The stand-in browser is a shell script');
-  const [dataDir, browser, calls] = ['data', 'browser', 'calls'].map((name) => testInfo.outputPath(name)) as [
-    string,
-    string,
-    string,
-  ];
-  fs.writeFileSync(browser, `#!/bin/sh\necho "$@" >> '${calls}'\n`, { mode: 0o700 });
+/** Starts the command with a shell script as its browser. */
+async function startWithBrowser(testInfo: TestInfo, script: string) {
+  test.skip(process.platform === 'win32', 'The browser is started through a shell script');
+  const [dataDir, browser] = [testInfo.outputPath('data'), testInfo.outputPath('browser')];
+  fs.writeFileSync(browser, `#!/bin/sh\n${script}\n`, { mode: 0o700 });
+  const env = { ...process.env, CHROME_PATH: browser };
+  const child = spawn(process.execPath, [CLI, ...SAFE_FLAGS, '--data-dir', dataDir], { env });
+  started.push(child);
+  const [line] = await once(createInterface(child.stdout), 'line');
+  return { child, dataDir, url: line.split(' ').at(-1) as string };
+}
+
+test('each start opens a window, without putting the run’s token on a command line', async ({}, testInfo) => {
+  const calls = testInfo.outputPath('calls');
   fs.writeFileSync(calls, '');
-  const windows = () => fs.readFileSync(calls, 'utf8').split('\n').filter(Boolean);
+  const { dataDir, url } = await startWithBrowser(testInfo, `echo "$1" >> '${calls}'`);
+  await command('--data-dir', dataDir);
+  await expect.poll(() => fs.readFileSync(calls, 'utf8').match(/^--app=http/gm)).toHaveLength(2);
+  expect(fs.readFileSync(calls, 'utf8')).not.toContain(new URL(url).search);
+});
 
-  const child = spawn(process.execPath, [CLI, ...SAFE_FLAGS, '--data-dir', dataDir], {
-    env: { ...process.env, CHROME_PATH: browser },
-  });
+test('the real window saves as it closes, leaves nothing typed in its profile, and ends the process', async ({}, testInfo) => {
+  const { executablePath = chromium.executablePath(), args } = browserOptions();
+  const flags = ['--headless', '--no-sandbox', '--remote-debugging-port=0', ...args!].map(
+    (flag) => `'${flag}'`,
+  );
+  const { child, dataDir, url } = await startWithBrowser(
+    testInfo,
+    `exec '${executablePath}' "$@" ${flags.join(' ')}`,
+  );
+  const portFile = path.join(dataDir, 'window/DevToolsActivePort');
+  const debuggingPort = () => (fs.existsSync(portFile) ? parseInt(fs.readFileSync(portFile, 'utf8')) : 0);
+  await expect.poll(debuggingPort, { timeout: 60_000 }).toBeGreaterThan(0);
+  const browser = await chromium.connectOverCDP(`http://127.0.0.1:${debuggingPort()}`);
+  const session = await browser.newBrowserCDPSession();
   try {
-    const [line] = await once(createInterface(child.stdout), 'line');
-    await command('--data-dir', dataDir);
-    await expect.poll(windows).toHaveLength(2);
-    expect(windows()[0]).toContain(`--user-data-dir=${path.join(dataDir, 'window')} --incognito`);
-    expect(windows().join()).not.toContain(line.split('=').at(-1));
-
-    const { workspace, socket } = await connectWindow(/--app=(\S+)/.exec(windows()[0]!)![1]!);
-    await workspace.settings.get();
+    const [context] = browser.contexts();
+    const page = context!.pages()[0] ?? (await context!.waitForEvent('page'));
+    await page.getByRole('button', { name: 'Skip' }).waitFor();
+    const { workspace, socket } = await connectWindow(url);
+    await workspace.settings.update({ firstLaunchDone: true });
     socket.close();
-    expect(await once(child, 'exit')).toEqual([0, null]);
+
+    await page.goto(new URL('/library/notes', url).href);
+    await page.getByRole('button', { name: 'New note' }).first().click();
+    await page.frameLocator('iframe').getByRole('textbox').pressSequentially('quincebody');
+    await page.getByRole('textbox', { name: 'Title' }).pressSequentially('quincetitle');
+    const exited = once(child, 'exit');
+    page.on('dialog', (dialog) => void dialog.accept());
+    await page.close({ runBeforeUnload: true });
+    expect(await exited).toEqual([0, null]);
   } finally {
-    child.kill();
+    // With its last window gone, it may have ended already.
+    await session.send('Browser.close').catch(() => {});
+  }
+
+  await expect.poll(() => fs.readdirSync(path.join(dataDir, 'window'))).not.toContain('SingletonLock');
+  const files = fs
+    .readdirSync(dataDir, { recursive: true, encoding: 'utf8' })
+    .filter((file) => fs.lstatSync(path.join(dataDir, file)).isFile());
+  for (const typed of ['quincebody', 'quincetitle']) {
+    const holds = (bytes: Buffer) => bytes.includes(typed) || bytes.includes(typed, 0, 'utf16le');
+    expect(files.filter((file) => holds(fs.readFileSync(path.join(dataDir, file))))).toEqual(['library.db']);
   }
 });
