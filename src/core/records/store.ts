@@ -24,6 +24,8 @@ interface PutOptions {
  */
 export class RecordStore extends RecordTable {
   deviceId: string;
+  /** Each hears the ids of every transaction, once it has committed. */
+  readonly watchers = new Set<(ids: string[]) => void>();
   private readonly storedDeviceId: MetaValue<string>;
   private touched: Set<string> | null = null;
   private lastTime = 0;
@@ -31,9 +33,10 @@ export class RecordStore extends RecordTable {
   constructor(
     private readonly ports: Ports,
     private readonly vaults: Vaults,
-    private readonly onWritten: (ids: string[]) => void,
+    onWritten: (ids: string[]) => void,
   ) {
     super(ports.database);
+    this.watchers.add(onWritten);
     this.storedDeviceId = metaValue(ports.database, 'device-id', '');
     this.deviceId = this.storedDeviceId.get() || this.takeNewIdentity();
   }
@@ -69,7 +72,7 @@ export class RecordStore extends RecordTable {
     } finally {
       this.touched = null;
     }
-    if (touched.size > 0) this.onWritten([...touched]);
+    if (touched.size > 0) for (const watcher of this.watchers) watcher([...touched]);
     return result;
   }
 

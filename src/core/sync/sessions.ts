@@ -10,6 +10,7 @@ import { answerSession, dialSession } from './link/handshakes';
 import type { Wire } from './link/wire';
 import type { Peer } from './peers';
 import { exchange } from './transfer/exchange';
+import type { Inventory } from './transfer/inventory';
 import { Tally } from './transfer/tally';
 import type { SyncProgress, SyncResult } from './types';
 
@@ -28,7 +29,10 @@ export class Sessions {
   private ended: Promise<unknown> = Promise.resolve();
   private stopProgressTimer: Stop | null = null;
 
-  constructor(private readonly context: SyncContext) {}
+  constructor(
+    private readonly context: SyncContext,
+    private readonly inventory: Inventory,
+  ) {}
 
   get progress(): SyncProgress | null {
     return this.current?.tally?.progress ?? null;
@@ -112,7 +116,7 @@ export class Sessions {
       release = cancellation.onCancel((cause) => void channel.stop(cause));
       await channel.guard(async () => {
         peers.update(id, introduction);
-        await exchange(device, channel, tally, calling);
+        await exchange({ device, channel, tally, inventory: this.inventory }, calling);
       });
       peers.update(id, { lastSyncAt: ports.clock.now() });
       return null;

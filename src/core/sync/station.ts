@@ -6,6 +6,7 @@ import { Pairing } from './pairing';
 import type { Peers } from './peers';
 import { Presence } from './presence';
 import { Sessions } from './sessions';
+import { Inventory } from './transfer/inventory';
 import { formatAddress } from './typed';
 import type { SkippedItem, SyncStatus } from './types';
 
@@ -14,7 +15,7 @@ export class Station implements SyncContext {
   readonly ports: Ports;
   readonly presence: Presence;
   readonly pairing = new Pairing(this);
-  readonly sessions = new Sessions(this);
+  readonly sessions: Sessions;
   private readonly doorman: Doorman;
 
   constructor(
@@ -24,6 +25,7 @@ export class Station implements SyncContext {
     private readonly isAppOpen: () => boolean,
   ) {
     this.ports = device.ports;
+    this.sessions = new Sessions(this, new Inventory(device));
     this.doorman = new Doorman(this.ports.scheduler, this.pairing, this.sessions);
     this.presence = new Presence(this.ports, identity, (socket) => void this.doorman.admit(socket));
   }

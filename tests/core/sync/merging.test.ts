@@ -167,3 +167,37 @@ test('no vault leaves a device on which nothing is locked', async () => {
   await fleet.sync(phone, laptop);
   expect(laptop.device.vaults.all()).toEqual([]);
 });
+
+test('an edit made under the lock, against an unlock and more edits, leaves both texts locked', async () => {
+  const { fleet, phone, laptop, note } = await withSharedNote();
+  await phone.workspace.lock.setPassword(PASSWORD);
+  await phone.workspace.lock.lock([note.id]);
+  await fleet.sync(phone, laptop);
+  for (const { workspace } of [phone, laptop]) await workspace.lock.grant(note.id, { password: PASSWORD });
+  await phone.workspace.lock.unlock([note.id]);
+  await editNote(phone.workspace, note.id, 'open');
+  await editNote(laptop.workspace, note.id, 'secret');
+
+  await fleet.sync(phone, laptop);
+  for (const { device } of [phone, laptop]) {
+    await device.settler.settle();
+    expect(device.records.all().map(({ id }) => device.records.get(id)?.content?.form)).toEqual([
+      'sealed',
+      'sealed',
+    ]);
+  }
+});
+
+test('a kind that only a newer version knows is kept and passed on', async () => {
+  const { fleet, phone, laptop, note } = await withSharedNote();
+  const record = {
+    ...phone.device.records.get(note.id)!,
+    id: await phone.workspace.items.newId(),
+    kind: 'hologram',
+  };
+  phone.device.records.put(record);
+
+  await fleet.sync(phone, laptop);
+  expect(laptop.device.records.get(record.id)).toEqual(record);
+  expect((await laptop.workspace.library.counts()).notes).toBe(1);
+});

@@ -1,21 +1,13 @@
-import type { Device } from '../../workspace/service';
-import type { Channel } from '../link/channel';
-import { Inventory } from './inventory';
 import { receiveTurn } from './receive';
 import { sendTurn } from './send';
-import type { Tally } from './tally';
+import type { Turn } from './turn';
 
 /** Only edits made during the sync could keep it going this long. They go with the next one. */
 const MAX_TURNS = 32;
 
 /** The two devices take turns to send, the caller first, until a turn each way has moved nothing. */
-export async function exchange(
-  device: Device,
-  channel: Channel,
-  tally: Tally,
-  calling: boolean,
-): Promise<void> {
-  const turn = { device, channel, tally, inventory: new Inventory(device.ports) };
+export async function exchange(turn: Turn, calling: boolean): Promise<void> {
+  const { device, channel } = turn;
   // What cannot be encrypted or decrypted just now stays behind. The rest goes on, and the cause is told last.
   let settling: Promise<void> | undefined;
   let sending = !calling;

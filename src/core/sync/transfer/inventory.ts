@@ -2,36 +2,40 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Ports } from '../../ports';
 import type { Vector } from '../../records/types';
 import { revOf } from '../../records/versions';
+import type { Device } from '../../workspace/service';
 import { BUCKETS, type ManifestEntry } from '../messages';
 
 const HASH_BYTES = 16;
-const SCAN_ROWS = 2_000;
-
 const VECTOR = "json_extract(versions, '$.vector') AS vector";
+const PREFIXES = Array.from({ length: BUCKETS }, (_, bucket) => bucket.toString(16).padStart(2, '0'));
+
+type Row = Omit<ManifestEntry, 'rev' | 'vector'> & { vector: string };
 
 /** Which versions this device holds. Hashes of buckets narrow the manifest to where two devices differ. */
 export class Inventory {
-  private cached: { changes: number; digest: string[] } | null = null;
+  private readonly ports: Ports;
+  /** By the first two digits of an id. A write drops its bucket's. */
+  private readonly hashes = new Map<string, string>();
 
-  constructor(private readonly ports: Ports) {}
+  constructor({ ports, records }: Device) {
+    this.ports = ports;
+    records.watchers.add((ids) => ids.forEach((id) => this.hashes.delete(id.slice(0, 2))));
+  }
 
   async digest(): Promise<string[]> {
-    const changes = this.ports.database.get<{ n: number }>('SELECT total_changes() AS n')?.n ?? 0;
-    if (this.cached?.changes !== changes) this.cached = { changes, digest: await this.scan() };
-    return this.cached.digest;
+    const digest: string[] = [];
+    for (const prefix of PREFIXES) {
+      digest.push(this.hashes.get(prefix) ?? this.rehash(prefix));
+      await this.ports.scheduler.breathe();
+    }
+    return digest;
   }
 
   /** This device's entries, for each bucket in which the two digests differ. */
   async differences(own: string[], other: string[]): Promise<ManifestEntry[]> {
     const entries: ManifestEntry[] = [];
-    for (let bucket = 0; bucket < BUCKETS; bucket++) {
-      if (own[bucket] === other[bucket]) continue;
-      const prefix = bucket.toString(16).padStart(2, '0');
-      const rows = this.ports.database.all<Omit<ManifestEntry, 'rev' | 'vector'> & { vector: string }>(
-        `SELECT id, updated_at AS updatedAt, deleted_at AS deletedAt, ${VECTOR} FROM records WHERE id > ? AND id < ?`,
-        [prefix, `${prefix}g`],
-      );
-      for (const row of rows) {
+    for (const prefix of PREFIXES.filter((_, bucket) => own[bucket] !== other[bucket])) {
+      for (const row of this.rowsIn(prefix)) {
         const vector = JSON.parse(row.vector) as Vector;
         entries.push({ ...row, rev: revOf(vector), vector });
       }
@@ -48,26 +52,26 @@ export class Inventory {
     return row ? (JSON.parse(row.vector) as Vector) : {};
   }
 
-  private async scan(): Promise<string[]> {
-    const { database, crypto, scheduler } = this.ports;
-    const buckets = Array.from({ length: BUCKETS }, (): string[] => []);
-    for (let after: number | undefined = 0; after !== undefined;) {
-      const rows: { seq: number; id: string; vector: string }[] = database.all(
-        `SELECT seq, id, ${VECTOR} FROM records WHERE seq > ? ORDER BY seq LIMIT ${SCAN_ROWS}`,
-        [after],
-      );
-      for (const { id, vector } of rows) {
-        // Equal vectors may list their devices in different orders.
-        buckets[parseInt(id.slice(0, 2), 16)]?.push(`${id}${vector.slice(1, -1).split(',').sort().join()}`);
-      }
-      after = rows[SCAN_ROWS - 1]?.seq;
-      await scheduler.breathe();
+  private rowsIn(prefix: string): Row[] {
+    return this.ports.database.all<Row>(
+      `SELECT id, updated_at AS updatedAt, deleted_at AS deletedAt, ${VECTOR}
+       FROM records WHERE id > ? AND id < ? ORDER BY id`,
+      [prefix, `${prefix}g`],
+    );
+  }
+
+  private rehash(prefix: string): string {
+    // Equal vectors may list their devices in different orders.
+    const lines = this.rowsIn(prefix).map(
+      ({ id, vector }) => `${id}${vector.slice(1, -1).split(',').sort().join()}`,
+    );
+    let hash = '';
+    if (lines.length > 0) {
+      const hasher = this.ports.crypto.createSha256();
+      hasher.update(utf8ToBytes(lines.join('\n')));
+      hash = bytesToHex(hasher.digest().subarray(0, HASH_BYTES));
     }
-    return buckets.map((lines) => {
-      if (lines.length === 0) return '';
-      const hasher = crypto.createSha256();
-      hasher.update(utf8ToBytes(lines.sort().join('\n')));
-      return bytesToHex(hasher.digest().subarray(0, HASH_BYTES));
-    });
+    this.hashes.set(prefix, hash);
+    return hash;
   }
 }
