@@ -7,7 +7,7 @@ import { changed, LIVE, newRecord, stateOf, TOMBSTONE, ZERO_STAMP } from '../rec
 import { compareStamps, coversStamp } from './order';
 
 /** Every device that meets the same losing content arrives at the same id, so there is one copy of it. */
-export function copyIdOf({ id, contentStamp: [, deviceId, counter] }: StoredRecord): string {
+function copyIdOf({ id, contentStamp: [, deviceId, counter] }: StoredRecord): string {
   return idFromBytes(sha256(utf8ToBytes(`${id} ${deviceId} ${counter}`)));
 }
 

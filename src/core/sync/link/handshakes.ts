@@ -4,7 +4,7 @@ import { AppError, hasCode } from '../../errors';
 import type { Crypto, KeyPair } from '../../ports';
 import { Channel } from './channel';
 import { startCpace, type Cpace } from './cpace';
-import { Handshake } from './noise';
+import { Handshake, type Pattern } from './noise';
 import type { Wire } from './wire';
 
 /** The first frame. It never changes, so that any two versions get far enough to name the mismatch. */
@@ -105,26 +105,23 @@ function codeExchange(
   });
 }
 
-function sessionHandshake({ crypto, identity }: Endpoint, peerId: string, initiator: boolean): Handshake {
+function startHandshake({ crypto, identity }: Endpoint, initiator: boolean, pattern: Pattern): Handshake {
+  const prologue = pattern.pattern === 'KK' ? GREETINGS.sync : GREETINGS.pair;
   return new Handshake(crypto, {
-    pattern: 'KK',
+    ...pattern,
     initiator,
-    prologue: GREETINGS.sync,
+    prologue,
     staticKeys: identity,
     ephemeralKeys: crypto.keyPair(),
-    remoteStatic: hexToBytes(peerId),
   });
 }
 
-function pairingHandshake({ crypto, identity }: Endpoint, key: Uint8Array, initiator: boolean): Handshake {
-  return new Handshake(crypto, {
-    pattern: 'XXpsk3',
-    initiator,
-    prologue: GREETINGS.pair,
-    staticKeys: identity,
-    ephemeralKeys: crypto.keyPair(),
-    psk: key.subarray(0, 32),
-  });
+function sessionHandshake(end: Endpoint, peerId: string, initiator: boolean): Handshake {
+  return startHandshake(end, initiator, { pattern: 'KK', remoteStatic: hexToBytes(peerId) });
+}
+
+function pairingHandshake(end: Endpoint, key: Uint8Array, initiator: boolean): Handshake {
+  return startHandshake(end, initiator, { pattern: 'XXpsk3', psk: key.subarray(0, 32) });
 }
 
 function linkOf({ wire }: Endpoint, handshake: Handshake): Link {

@@ -17,12 +17,14 @@ const PATTERNS: Record<HandshakeOptions['pattern'], Token[][]> = {
   XXpsk3: [['e'], ['e', 'ee', 's', 'es'], ['s', 'se', 'psk']],
 };
 
-export type HandshakeOptions = {
+export type Pattern = { pattern: 'KK'; remoteStatic: Uint8Array } | { pattern: 'XXpsk3'; psk: Uint8Array };
+
+type HandshakeOptions = {
   initiator: boolean;
   prologue: Uint8Array;
   staticKeys: KeyPair;
   ephemeralKeys: KeyPair;
-} & ({ pattern: 'KK'; remoteStatic: Uint8Array } | { pattern: 'XXpsk3'; psk: Uint8Array });
+} & Pattern;
 
 /** `Noise_<pattern>_25519_AESGCM_SHA256`, as in revision 34 of the Noise Protocol Framework. */
 export class Handshake {
