@@ -42,6 +42,9 @@
       [dir='auto']:not(.user-text, input, textarea) {
         direction: inherit;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       button {
         text-align: inherit;
       }

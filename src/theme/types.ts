@@ -94,6 +94,8 @@ export interface Ground {
   texture?: Texture;
   glows?: Glow[];
   ornaments?: Ornament[];
+  /** Absolutely placed boxes, for what spans the whole ground. */
+  trims?: ViewStyle[];
 }
 
 export interface CardMaterial {

@@ -28,7 +28,13 @@ function visibleLines(): TextLine[] {
       const isOnTop = [box.left, (left + right) / 2, box.right].every((x) =>
         [box.top, box.bottom].every((y) => document.elementFromPoint(x, y) === owner),
       );
-      if (isOnTop && opacity > 0) lines.push({ text, color: getComputedStyle(owner).color, opacity, box });
+      // Text that is sliding under a floating bar lies in that bar's shadow first.
+      const isShaded = [[box.left - 10, box.top], [box.right + 10, box.top], [box.left, box.bottom + 10], [box.right, box.bottom + 10]].some(([x, y]) =>
+        document
+          .elementsFromPoint(x!, y!)
+          .some((near) => !near.contains(owner) && getComputedStyle(near).boxShadow !== 'none'),
+      );
+      if (isOnTop && !isShaded && opacity > 0) lines.push({ text, color: getComputedStyle(owner).color, opacity, box });
     }
   }
   return lines;

@@ -63,10 +63,10 @@ export const blueprint = defineTheme({
       {
         corner: 'bottomStart',
         width: 10,
-        height: 1600,
+        height: 1280,
         marks: [
           {
-            d: repeat(200, (tick) => `M0 ${tick * 8}h${tick % 5 ? 3 : 7}`),
+            d: repeat(160, (tick) => `M0 ${tick * 8}h${tick % 5 ? 3 : 7}`),
             stroke: line,
             width: 1,
             opacity: 0.7,

@@ -40,6 +40,11 @@ export const calm = defineTheme({
   iconWeight: 1.35,
   shadows: { card: '0 0 0 rgba(0, 0, 0, 0)', floating: '0 12px 40px rgba(26, 100, 112, 0.2)' },
   motion: { shortMs: 280, longMs: 560, easing: [0.4, 0, 0.4, 1], entrance: {} },
+  content: {
+    note: { embed: '#e8f3f2' },
+    steps: { offBeat: '#dfeeee' },
+    table: { header: '#e4f0f0', grid: '#cfe1e2' },
+  },
   ground: {
     glows: [{ x: 0.9, y: 0.02, radius: 0.5, color: foam, opacity: 0.7 }],
     ornaments: [

@@ -48,10 +48,7 @@ export const creativity = defineTheme({
         corner: 'topEnd',
         width: 200,
         height: 150,
-        marks: [
-          { d: circle(176, 22, 84), fill: pink },
-          { d: star([84, 22], 9, 20, 8), fill: stock },
-        ],
+        marks: [{ d: circle(176, 22, 84), fill: pink }],
       },
       {
         corner: 'bottomStart',
@@ -59,6 +56,7 @@ export const creativity = defineTheme({
         height: 220,
         marks: [
           { d: 'M0 60l170 160H0z', fill: cyan },
+          { d: star([38, 176], 10, 23, 8), fill: stock },
           { d: wave(70, 150, 160, 26, 10), stroke: stock, width: 9, transform: 'rotate(-18 150 150)' },
         ],
       },

@@ -7,13 +7,14 @@ const palette = {
   card: '#262019',
   raised: '#322a21',
   text: '#f0e6d4',
-  textSoft: '#bcaf99',
+  textSoft: '#c2b6a1',
   outline: '#918571',
   accent: '#edbe7c',
   onAccent: '#20160a',
   danger: '#f59a89',
   success: '#9ccb93',
   navigation: '#1c1813',
+  selected: '#372c1e',
 };
 const { accent: amber, text: cream, onAccent: soot } = palette;
 const [wood, parchment, pencil] = ['#4a3d2d', '#e6d5b5', '#b39c74'];

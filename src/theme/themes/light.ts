@@ -49,6 +49,11 @@ export const light = defineTheme({
     floating: '0 2px 6px rgba(31, 35, 48, 0.14), 0 10px 28px rgba(31, 35, 48, 0.18)',
   },
   motion: { shortMs: 140, longMs: 240, easing: [0.2, 0, 0, 1], entrance: { y: 10 } },
+  content: {
+    note: { embed: '#f7f5ef' },
+    steps: { offBeat: '#eceffa' },
+    table: { header: '#f3f1ea', grid: '#d5dbee' },
+  },
   ground: {
     texture: { name: 'dots', opacity: 0.16 },
     ornaments: [

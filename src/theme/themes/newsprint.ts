@@ -44,13 +44,9 @@ export const newsprint = defineTheme({
   motion: { shortMs: 0, longMs: 0, easing: [0, 0, 1, 1], entrance: {} },
   content: { table: { grid: '#767676' }, chart: { grid: '#bdbdbd' }, steps: { offBeat: '#d9d9d9' } },
   ground: {
-    ornaments: [
-      {
-        corner: 'topStart',
-        width: 4000,
-        height: 9,
-        marks: [{ d: box(0, 0, 4000, 4) + box(0, 6, 4000, 1), fill: black }],
-      },
+    trims: [
+      { top: 0, start: 0, end: 0, height: 4, backgroundColor: black },
+      { top: 6, start: 0, end: 0, height: 1, backgroundColor: black },
     ],
   },
   card: {

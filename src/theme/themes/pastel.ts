@@ -61,7 +61,12 @@ export const pastel = defineTheme({
     floating: '0 10px 28px rgba(150, 52, 128, 0.32)',
   },
   motion: { shortMs: 220, longMs: 380, easing: [0.3, 1.35, 0.55, 1], entrance: { scale: 0.82 } },
-  content: { steps: { off: white, offBeat: '#efe6ff' }, chart: { fill: 'rgba(255, 150, 200, 0.3)' } },
+  content: {
+    note: { embed: '#f4edff' },
+    table: { header: '#ffe9f3', grid: '#e3d2ec' },
+    steps: { off: white, offBeat: '#efe6ff' },
+    chart: { fill: 'rgba(255, 150, 200, 0.3)' },
+  },
   ground: {
     texture: { name: 'polka', opacity: 0.7 },
     ornaments: [

@@ -49,6 +49,9 @@ const GroundLayers = memo(function GroundLayers({ scale }: { scale: number }): R
         <Light key={index} glow={isRtl ? { ...glow, x: 1 - glow.x } : glow} />
       ))}
       {ground.texture && <TextureLayer texture={ground.texture} />}
+      {ground.trims?.map((trim, index) => (
+        <View key={index} className="absolute" style={trim} />
+      ))}
       {ground.ornaments?.map((ornament, index) => (
         <View key={index} className="absolute" style={[CORNERS[ornament.corner], isRtl && MIRRORED]}>
           <Picture illustration={ornament} scale={scale} />

@@ -14,6 +14,7 @@ interface SheetletProps extends ViewProps {
   floating?: boolean;
 }
 
+const SELECTED_EDGE = 3;
 const LEANS = [-1, 0.6, -0.45, 1, -0.7, 0.4, 0.8];
 
 function lean(seed: string): number {
@@ -67,7 +68,7 @@ export function Sheetlet({
             StyleSheet.absoluteFill,
             styles.trim,
             innerCorners,
-            { borderWidth: 2, borderColor: colors.accent },
+            { borderWidth: Math.max(0, SELECTED_EDGE - card.edge.width), borderColor: colors.accent },
           ]}
         />
       )}
