@@ -19,7 +19,11 @@ export const ElementFace = memo(function ElementFace({ itemId, content, w, h }: 
     case 'text':
       return <TextCard text={content.text} w={w} h={h} />;
     case 'drawing':
-      return <DrawingView drawing={content.drawing} />;
+      return (
+        <View className="border border-hairline">
+          <DrawingView drawing={content.drawing} />
+        </View>
+      );
     case 'image':
       return <AttachmentImage itemId={itemId} attachmentId={content.attachmentId} fit="cover" />;
     case 'video':

@@ -1,5 +1,5 @@
 import { formatHex } from 'culori';
-import { Check } from 'lucide-react-native';
+import { Check, Palette, type LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,16 +18,16 @@ const FIXED_COLORS = LIGHTNESSES.map((l, row) => [
   ...HUES.map((h) => formatHex({ mode: 'hsl', h, s: 0.78, l })),
 ]);
 
-function Dab({ color, chosen }: { color: string; chosen?: boolean }) {
+function Dab({ color, icon }: { color: string; icon?: LucideIcon }) {
   const { canvas } = useTheme().content;
   return (
     <View
       className="h-8 w-8 items-center justify-center rounded-full border border-outline"
       style={{ backgroundColor: resolvePaint(color, canvas) }}
     >
-      {chosen && (
+      {icon && (
         <View className="rounded-full bg-card p-0.5">
-          <Glyph icon={Check} size={14} />
+          <Glyph icon={icon} size={14} />
         </View>
       )}
     </View>
@@ -49,7 +49,7 @@ export function ColorPicker({ value, onChange }: { value: string; onChange(color
         setOpen(false);
       }}
     >
-      <Dab color={color} chosen={color === value} />
+      <Dab color={color} icon={color === value ? Check : undefined} />
     </Touchable>
   );
 
@@ -60,7 +60,7 @@ export function ColorPicker({ value, onChange }: { value: string; onChange(color
         className="h-11 w-11 items-center justify-center rounded-control"
         onPress={() => setOpen(true)}
       >
-        <Dab color={value} />
+        <Dab color={value} icon={Palette} />
       </Touchable>
       <Sheet open={open} title={t('drawing.color')} onClose={() => setOpen(false)}>
         <View className="-mx-3">

@@ -69,9 +69,16 @@ export function StoryboardEditor({ editor }: { editor: ItemEditor<'storyboard'> 
           </View>
         </Animated.ScrollView>
       )}
-      <View className="w-full max-w-3xl flex-row items-center justify-between gap-3 self-center px-[18px] py-3">
-        <Totals count={panels.length} runningTimeMs={runningTimeMs(panels)} />
-        <Button icon={Plus} label={t('storyboards.addPanel')} onPress={() => addPanel().catch(reportError)} />
+      <View className="border-t border-hairline bg-navigation">
+        {' '}
+        <View className="w-full max-w-3xl flex-row items-center justify-between gap-3 self-center px-[18px] py-3">
+          <Totals count={panels.length} runningTimeMs={runningTimeMs(panels)} />
+          <Button
+            icon={Plus}
+            label={t('storyboards.addPanel')}
+            onPress={() => addPanel().catch(reportError)}
+          />
+        </View>
       </View>
       {opened && (
         <PanelSheet
