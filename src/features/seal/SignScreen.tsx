@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop, Layer, Notice, ScreenHeader } from '@/components/ui';
 import { errorMessage } from '@/components/ui/feedback';
 import { workspace } from '@/device/connection';
@@ -20,6 +20,7 @@ interface SignScreenProps {
 export function SignScreen({ file, pdf, onClose }: SignScreenProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const signatures = useWorkspaceQuery(['signatures'], () => workspace.items.ofKind('signature'));
   const pages = useWorkspaceQuery(
     ['pdf-pages', file.attachmentId],
@@ -32,7 +33,7 @@ export function SignScreen({ file, pdf, onClose }: SignScreenProps): ReactNode {
   return (
     <Layer label={t('seal.sign')} onClose={onClose}>
       <Backdrop>
-        <SafeAreaView style={{ flex: 1 }}>
+        <View style={{ flex: 1, marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right }}>
           <ScreenHeader title={t('seal.sign')} back={onClose} />
           {pages.data && signatures.data ? (
             <SigningDesk
@@ -51,7 +52,7 @@ export function SignScreen({ file, pdf, onClose }: SignScreenProps): ReactNode {
               )}
             </View>
           )}
-        </SafeAreaView>
+        </View>
       </Backdrop>
     </Layer>
   );
