@@ -10,10 +10,13 @@ import { launchHead } from '@/theme/launch';
 import { createAccess } from './access';
 import { createMediaHost, MEDIA_PATH } from './mediaHost';
 import type { Pages } from './pages';
-import { serveWindow } from './sockets';
+import { disconnect, serveWindow } from './sockets';
 
 /** A second start posts here to get a window on the first. */
 export const NEW_WINDOW_PATH = '/window';
+
+/** Any other path is a route. During development Metro names an asset in the query. */
+const FILE_PATH = /\.|^\/assets\//;
 
 function securityHeaders({ scriptSources }: Pages): Map<string, string> {
   const policy = [
@@ -52,7 +55,7 @@ export interface Server {
 /** Paints the stored theme's ground before any script runs, so that a launch never flashes. */
 async function withStoredTheme(html: string, core: Core): Promise<string> {
   const connection = core.connect();
-  const { theme } = await connection.workspace.settings.get().finally(() => connection.close());
+  const { theme } = await connection.workspace.settings.get().finally(() => void disconnect(connection));
   return html.replace('<!--launch-->', launchHead(theme));
 }
 
@@ -80,7 +83,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     if (pass === 'token')
       return void response.writeHead(303, { Location: '/', 'Set-Cookie': access.cookie }).end();
     if (pathname.startsWith(MEDIA_PATH)) return mediaHost.serve(request, response);
-    if (pathname.includes('.'))
+    if (FILE_PATH.test(pathname))
       return pages.serveFile(request, response, () => response.writeHead(404).end());
     const html = await withStoredTheme(await pages.readDocument(), core);
     response.writeHead(200, { 'Content-Type': 'text/html; charset=utf-8' }).end(html);

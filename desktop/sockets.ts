@@ -1,8 +1,15 @@
 import { createBirpc } from 'birpc';
 import type { WebSocket } from 'ws';
-import type { Core } from '@/core/workspace/types';
+import type { Connection, Core } from '@/core/workspace/types';
 import { type CoreFunctions, rpcOptions, type WindowFunctions } from '@/platform/shared/rpc';
 import { callWorkspace } from '@/platform/shared/workspaceProxy';
+
+/** Tidying up can fail, as on a full disk. No window is left to tell, and the others must go on. */
+export function disconnect(connection: Connection): Promise<void> {
+  return connection
+    .close()
+    .catch((error: unknown) => console.error('Tidying up after a window failed:', error));
+}
 
 /** Gives one window its own connection to the core. Settles once the window has gone and its work is done. */
 export async function serveWindow(socket: WebSocket, core: Core): Promise<void> {
@@ -27,5 +34,5 @@ export async function serveWindow(socket: WebSocket, core: Core): Promise<void> 
   // A closing window's last save arrives with the end of its socket, and must start while its grants hold.
   await new Promise((resolve) => setImmediate(resolve));
   unsubscribe();
-  await connection.close();
+  await disconnect(connection);
 }

@@ -63,3 +63,11 @@ test('the first paint has the stored theme’s ground, and the browser keeps not
   ]);
   expect(kept).toEqual([0, 0, 0, '']);
 });
+
+test('the app starts on a full disk, and shows what is stored', async ({ launch }) => {
+  const app = await launch({ path: null });
+  await app.workspace.library.createFolder({ area: 'notes', parentId: null, name: 'Songs' });
+  await app.setFreeBytes(0);
+  await app.restart('/library/notes');
+  await expect(app.page.getByText('Songs').first()).toBeVisible();
+});
