@@ -50,9 +50,12 @@ test('a memo, handwriting and an image survive a restart, and play or reopen in 
   await expect(page.getByRole('dialog')).toContainText(/0:0[2-9]/);
   await page.getByRole('dialog').getByRole('button', { name: 'Stop' }).click();
   await expect(inNote('Play')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(noteBody(page)).toBeFocused();
   await insertInNote(page, 'Handwriting');
   await drawLine(page, 40);
   await expect(inNote('Handwriting')).toBeVisible();
+  await expect(noteBody(page)).toBeFocused();
   await addImage(page);
   await page.keyboard.type('The end');
   await expect(noteBody(page).locator('p').last()).toHaveText('The end');

@@ -44,7 +44,7 @@ export const tour: Tour = {
       .waitFor();
     await page.getByRole('dialog').getByRole('button', { name: 'Stop' }).click();
     await noteBody(page).getByRole('button', { name: 'Play' }).waitFor();
-    await page.keyboard.type('Slower, with the capo on two.');
+    await noteBody(page).pressSequentially('Slower, with the capo on two.');
     await show('editor');
 
     const choosing = page.waitForEvent('filechooser');

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Layer, Screen } from '@/components/ui';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Backdrop, Layer, ScreenHeader } from '@/components/ui';
 import { AttachmentImage } from '../albums/AttachmentImage';
 
 interface ImageDialogProps {
@@ -15,9 +17,14 @@ export function ImageDialog({ onClose, ...attachment }: ImageDialogProps): React
   const label = t('notes.image');
   return (
     <Layer label={label} onClose={onClose}>
-      <Screen back={onClose}>
-        <AttachmentImage {...attachment} fit="contain" label={label} />
-      </Screen>
+      <Backdrop>
+        <SafeAreaView style={{ flex: 1 }}>
+          <ScreenHeader back={onClose} />
+          <View className="flex-1">
+            <AttachmentImage {...attachment} fit="contain" label={label} />
+          </View>
+        </SafeAreaView>
+      </Backdrop>
     </Layer>
   );
 }

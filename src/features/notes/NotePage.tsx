@@ -11,8 +11,10 @@ function bridgeTo(link: PageLink): BridgeExtension {
     forceName: 'note',
     extendEditorInstance(send, webView) {
       link.connect((message) => {
+        // An effect's cleanup may still speak after the WebView has gone.
+        if (!webView?.current) return;
         // The page can take the caret only once its WebView has the focus.
-        if (message.type === 'focus') webView?.current?.requestFocus();
+        if (message.type === 'focus' || message.type === 'resume') webView.current.requestFocus();
         send(message);
       });
       return {};

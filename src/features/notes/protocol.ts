@@ -48,6 +48,8 @@ export type HostMessage =
   | { type: 'look'; look: Look }
   | { type: 'fonts'; files: FontFile[] }
   | { type: 'focus' }
+  /** Takes the focus back, with the caret where it was. */
+  | { type: 'resume' }
   | { type: 'command'; command: Command }
   | EmbedMessage
   /** A phrase replaces its earlier guesses, until it is final. */

@@ -1,5 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MenuEntry } from '@/components/ui';
 import { reportError, toast } from '@/components/ui/feedback';
@@ -49,6 +49,10 @@ export function useEmbeds(
     if (overlay?.type === 'handwriting') place({ type: 'redrawn', embed });
     else if (drawing.strokes.length > 0) insert(embed);
   }
+
+  // A closing dialog gives the focus to the button that opened it, but the writing goes on in the note.
+  const isAdding = overlay?.type === 'recorder' || overlay?.type === 'pad';
+  useEffect(() => (isAdding ? () => link.send({ type: 'resume' }) : undefined), [isAdding, link]);
 
   useMemos(link, id);
   usePageEvent(

@@ -108,11 +108,12 @@ export function insertEmbed(editor: Editor, embed: Embed): void {
   const { $to } = editor.state.selection;
   const isOnEmptyLine = $to.depth === 1 && $to.parent.content.size === 0;
   const at = isOnEmptyLine ? $to.before(1) : $to.after(1);
+  editor.view.focus();
   editor
     .chain()
     .insertContentAt(at, isOnEmptyLine ? [embed] : [embed, { type: 'paragraph' }])
     .setTextSelection(at + 2)
-    .focus()
+    .scrollIntoView()
     .run();
 }
 

@@ -41,6 +41,8 @@ function receive(message: HostMessage): unknown {
       return paintEmbeds(message.status.attachmentId);
     case 'focus':
       return editor && writeOn(editor);
+    case 'resume':
+      return editor?.view.focus();
     case 'command':
       return editor && runCommand(editor, message.command);
     case 'insert':
