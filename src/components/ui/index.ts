@@ -13,7 +13,7 @@ export { IconButton } from './primitives/IconButton';
 export { NumberField } from './primitives/NumberField';
 export { ProgressBar } from './primitives/ProgressBar';
 export { TextBox } from './primitives/TextBox';
-export { Touchable } from './primitives/Touchable';
+export { Touchable, TouchName } from './primitives/Touchable';
 export { arrowKeyProps, webProps } from './primitives/webProps';
 export { ActionMenu } from './sheets/ActionMenu';
 export { Dialog } from './sheets/Dialog';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Glyph, Label, Sheetlet, Touchable } from '@/components/ui';
+import { Glyph, Label, Sheetlet, Touchable, TouchName } from '@/components/ui';
 import { AREAS } from '@/core/kinds/areas';
 import { useFormat } from '@/i18n/useFormat';
 import { useTheme } from '@/theme';
@@ -35,6 +35,7 @@ export function AreaGrid({ width }: { width: number }): ReactNode {
           <View key={area} className="p-1.5" style={{ width: share(columns) }}>
             <Sheetlet seed={area} area={area} className="grow">
               <Touchable
+                detailed
                 label={count === undefined ? name : `${name}, ${t('library.items', { count })}`}
                 onPress={() => router.push(libraryPath(area))}
                 className={`grow justify-between rounded-card ${columns > 3 ? 'gap-4 p-4' : 'gap-2 py-3 pe-1 ps-3'}`}
@@ -45,7 +46,9 @@ export function AreaGrid({ width }: { width: number }): ReactNode {
                     {count === undefined ? '' : format.number(count)}
                   </Label>
                 </View>
-                <Label variant="label">{name}</Label>
+                <TouchName>
+                  <Label variant="label">{name}</Label>
+                </TouchName>
               </Touchable>
             </Sheetlet>
           </View>

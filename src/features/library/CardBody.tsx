@@ -2,7 +2,7 @@ import { Folder, Lock } from 'lucide-react-native';
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Glyph, Label } from '@/components/ui';
+import { Glyph, Label, TouchName } from '@/components/ui';
 import type { Entry, ItemSummary } from '@/core/library/types';
 import { useTheme } from '@/theme';
 import { AREA_ICONS } from '@/components/ui/themed/areaIcons';
@@ -40,9 +40,11 @@ export const TileBody = memo(function TileBody({ entry }: { entry: Entry }): Rea
       <Picture entry={entry} className="w-full" />
       <View className="h-11 flex-row items-center gap-1 pe-9 ps-2">
         {entry.locked && <Glyph icon={Lock} size={14} tone="soft" />}
-        <Label variant="small" userText numberOfLines={1} className="shrink">
-          {titleOf(entry)}
-        </Label>
+        <TouchName>
+          <Label variant="small" userText numberOfLines={1} className="shrink">
+            {titleOf(entry)}
+          </Label>
+        </TouchName>
       </View>
     </View>
   );
@@ -80,9 +82,11 @@ export const RowBody = memo(function RowBody({
         <View className="flex-row items-center gap-2 pe-8">
           {entry.kind === 'folder' && <Glyph icon={Folder} size={18} tone="soft" />}
           {entry.locked && <Glyph icon={Lock} size={16} tone="accent" />}
-          <Label variant="title" userText numberOfLines={2} className="shrink">
-            {title ?? titleOf(entry)}
-          </Label>
+          <TouchName>
+            <Label variant="title" userText numberOfLines={2} className="shrink">
+              {title ?? titleOf(entry)}
+            </Label>
+          </TouchName>
         </View>
         {excerpt ?? (!pictured && <Preview entry={entry} />)}
         <View className="mt-auto flex-row items-center gap-1.5">

@@ -39,6 +39,7 @@ export function EntryCard({ entry, tile, selection, onMenu, children }: EntryCar
     <View role="article" className="grow">
       <Sheetlet seed={entry.id} selected={selected} className="grow">
         <Touchable
+          detailed
           nativeID={cardId(entry)}
           role={selection?.active ? 'checkbox' : 'button'}
           label={labelOf(entry)}

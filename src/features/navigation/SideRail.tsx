@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Glyph, Label, Touchable } from '@/components/ui';
+import { Glyph, Label, Touchable, TouchName } from '@/components/ui';
 import { AREAS } from '@/core/kinds/areas';
 import { useFormat } from '@/i18n/useFormat';
 import { useTheme } from '@/theme';
@@ -29,6 +29,7 @@ function RailLink({ path, label, icon, tint, count, onPress }: RailLinkProps): R
   const here = path === current;
   return (
     <Touchable
+      detailed
       role="link"
       label={label}
       selected={here}
@@ -37,11 +38,13 @@ function RailLink({ path, label, icon, tint, count, onPress }: RailLinkProps): R
     >
       {here && <View className="absolute start-0 h-5 w-[3px] rounded-chip bg-accent" />}
       <Glyph icon={icon} size={20} tone="soft" color={tint} />
-      <Label variant="label" numberOfLines={1} className="flex-1">
-        {label}
-      </Label>
+      <TouchName>
+        <Label variant="label" numberOfLines={1}>
+          {label}
+        </Label>
+      </TouchName>
       {count ? (
-        <Label variant="small" tone="soft">
+        <Label variant="small" tone="soft" className="ms-auto">
           {format.number(count)}
         </Label>
       ) : null}

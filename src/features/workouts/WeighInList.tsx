@@ -3,7 +3,7 @@ import { Plus, Trash2 } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Blank, IconButton, Label, Sheetlet, Touchable } from '@/components/ui';
+import { Blank, IconButton, Label, Sheetlet, Touchable, TouchName } from '@/components/ui';
 import type { Item } from '@/core/library/types';
 import { workspace } from '@/device/connection';
 import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
@@ -37,13 +37,15 @@ export function WeighInList({ folderId }: { folderId: string | null }): ReactNod
     return (
       <Sheetlet role="article" className="m-1.5 flex-row items-center pe-1">
         <Touchable
+          detailed
           label={`${when}, ${weight(weightKg)}`}
           onPress={() => setEditing(item)}
           className="min-h-14 flex-1 flex-row items-center gap-3 rounded-card pe-2 ps-4"
         >
-          <Label variant="body" className="flex-1">
-            {when}
-          </Label>
+          <TouchName>
+            <Label variant="body">{when}</Label>
+          </TouchName>
+          <View className="grow" />
           {earlier && (
             <Label variant="small" tone="soft">
               {weight(weightKg - earlier.weightKg, { signDisplay: 'exceptZero' })}

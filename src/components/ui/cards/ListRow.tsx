@@ -1,7 +1,7 @@
 import { ChevronRight, type LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Touchable } from '../primitives/Touchable';
+import { Touchable, TouchName } from '../primitives/Touchable';
 import { Glyph, Label } from '../themed';
 
 interface ListRowProps {
@@ -20,7 +20,9 @@ export function ListRow({ label, detail, icon, onPress, trailing }: ListRowProps
     <>
       {icon && <Glyph icon={icon} size={20} tone="soft" />}
       <View className="flex-1">
-        <Label variant="body">{label}</Label>
+        <TouchName>
+          <Label variant="body">{label}</Label>
+        </TouchName>
         {detail ? (
           <Label variant="small" tone="soft">
             {detail}
@@ -33,7 +35,13 @@ export function ListRow({ label, detail, icon, onPress, trailing }: ListRowProps
   return (
     <View className="flex-row items-center gap-2">
       {onPress ? (
-        <Touchable label={label} accessibilityHint={detail} onPress={() => onPress()} className={ROW}>
+        <Touchable
+          detailed
+          label={label}
+          accessibilityHint={detail}
+          onPress={() => onPress()}
+          className={ROW}
+        >
           {content}
         </Touchable>
       ) : (
