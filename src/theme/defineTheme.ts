@@ -34,7 +34,8 @@ const BLACK = '#000000';
 function deriveColors(palette: Palette, isDark: boolean): ThemeColors {
   const { card, text, accent, ground, onAccent } = palette;
   return {
-    sheet: card,
+    // Shadows do not show in the dark, so what floats there is lighter.
+    sheet: isDark ? palette.raised : card,
     navigation: card,
     scrim: isDark ? translucent(BLACK, 0.66) : translucent(text, 0.45),
     hairline: mix(card, text, 0.14),

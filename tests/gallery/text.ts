@@ -29,11 +29,11 @@ function visibleLines(): TextLine[] {
         [box.top, box.bottom].every((y) => document.elementFromPoint(x, y) === owner),
       );
       // Text that is sliding under a floating bar lies in that bar's shadow first.
-      const isShaded = [[box.left - 10, box.top], [box.right + 10, box.top], [box.left, box.bottom + 10], [box.right, box.bottom + 10]].some(([x, y]) =>
-        document
-          .elementsFromPoint(x!, y!)
-          .some((near) => !near.contains(owner) && getComputedStyle(near).boxShadow !== 'none'),
-      );
+      const isShaded = [[box.left - 10, box.top], [box.right + 10, box.top], [box.left, box.bottom + 10], [box.right, box.bottom + 10]].some(([x, y]) => {
+        const stack = document.elementsFromPoint(x!, y!);
+        const above = stack.slice(0, stack.findIndex((near) => near.contains(owner)));
+        return above.some((near) => getComputedStyle(near).boxShadow !== 'none');
+      });
       if (isOnTop && !isShaded && opacity > 0) lines.push({ text, color: getComputedStyle(owner).color, opacity, box });
     }
   }

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import type { App, AppOptions } from '../e2e/support/app';
 
@@ -19,5 +20,5 @@ export function allTours(): [topic: string, tour: Tour][] {
   return fs
     .readdirSync(SCENES)
     .filter((file) => file.endsWith('.ts'))
-    .map((file) => [path.basename(file, '.ts'), require(path.join(SCENES, file)).tour]);
+    .map((file) => [path.basename(file, '.ts'), createRequire(__filename)(path.join(SCENES, file)).tour]);
 }

@@ -15,6 +15,7 @@ const palette = {
   success: '#095832',
   hairline: '#17132b',
   selected: '#e9defc',
+  scrim: 'rgba(58, 14, 130, 0.62)',
 };
 const { text: ink, card: stock, accent: violet } = palette;
 const [magenta, pink, cyan, lime, lilac] = ['#ff4f9a', '#ffbfde', '#a5ecff', '#c6f7a1', '#dccdff'];
@@ -62,7 +63,7 @@ export const creativity = defineTheme({
       },
     ],
   },
-  card: { corners: [12, 12, 12, 12], edge: { width: 2, color: ink }, tilt: 1.4 },
+  card: { corners: [12, 12, 12, 12], edge: { width: 2, color: ink }, tilt: 1.1 },
   titleStroke: (w) => [{ d: zigzag(3, 10, w - 6, 9, 6), stroke: magenta, width: 4.5 }],
   emptyDrawing: {
     ...PLATE,
