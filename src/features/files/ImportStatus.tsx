@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Dialog, Label, ProgressBar } from '@/components/ui';
 import { errorMessage } from '@/components/ui/feedback';
 import { watchDrops } from '@/device/pickers';
@@ -11,6 +12,7 @@ import { cancelImports, dismissFailures, useImports } from './importQueue';
 export function ImportStatus(): ReactNode {
   const { t } = useTranslation();
   const { number } = useFormat();
+  const { bottom } = useSafeAreaInsets();
   const { total, finished, share, failures } = useImports();
   // A browser would leave the app to show a file that is dropped where nothing imports it.
   useEffect(() => watchDrops({ onDrop: (files) => files.forEach((file) => file.discard()) }), []);
@@ -18,8 +20,8 @@ export function ImportStatus(): ReactNode {
   if (total > 0) {
     const current = number(Math.min(finished + 1, total));
     return (
-      <View className="border-y border-hairline bg-sheet px-[18px] py-2">
-        <View className="w-full max-w-xl flex-row items-center gap-3 self-center">
+      <View className="border-t border-hairline bg-sheet px-[18px]" style={{ paddingBottom: bottom }}>
+        <View className="w-full max-w-xl flex-row items-center gap-3 self-center py-2">
           <View className="flex-1">
             <ProgressBar
               label={t('files.importing', { current, total: number(total) })}
