@@ -3,8 +3,7 @@ import { blankPanel } from '@/core/storyboards/schema';
 import { expect, test } from './harness';
 import { choose, drag, draw, locate, pickImage, press } from './support/canvas';
 
-const panelOf = (page: Page, number: number) =>
-  page.getByRole('button', { name: `Panel ${number}`, exact: true });
+const panelOf = (page: Page, number: number) => page.getByTestId('panel').nth(number - 1);
 const gripOf = (page: Page, number: number) => page.getByRole('button', { name: `Reorder panel ${number}` });
 
 async function addPanel(page: Page, caption: string, seconds: string) {
@@ -28,7 +27,7 @@ test('panels are filled in, reordered by dragging and timed, and survive a kill 
   await draw(page, [0.2, 0.2], [0.5, 0.7], [0.8, 0.3]);
   await press(page, 'Done');
   await press(page, 'Done');
-  await expect(page.getByText('2 panels · 1:02.5')).toBeVisible();
+  await expect(page.getByRole('main').getByText('2 panels · 1:02.5')).toBeVisible();
 
   const [[from], [to]] = [
     await locate(gripOf(page, 2), [0.5, 0.5]),

@@ -3,7 +3,7 @@ import { eventually, find, show } from './phone';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import type { Kind, PayloadOf } from '@/core/kinds';
+import { KINDS, type Kind, type PayloadOf } from '@/core/kinds';
 import { blankPanel } from '@/core/storyboards/schema';
 import { workspace } from '@/device/connection';
 import { drawingOf, stroke } from '../support/drawings';
@@ -12,7 +12,8 @@ beforeAll(() => workspace.settings.update({ firstLaunchDone: true }));
 
 async function open<K extends Kind>(kind: K, payload: PayloadOf<K>) {
   const { id } = await workspace.items.create({ kind, folderId: null, title: 'Study', payload });
-  show(`/item/${kind}/${id}`);
+  show(`/library/${KINDS[kind].area}`);
+  await userEvent.press(await find('button', 'Study'));
   return async function saved() {
     await userEvent.press(await find('button', 'Back'));
     await eventually(() => expect(screen.queryByDisplayValue('Study')).toBeNull());

@@ -31,7 +31,7 @@ export const tour: Tour = {
     });
     await app.open('/library/boards');
     const card = page.getByRole('button', { name: 'Album cover' });
-    await card.locator('img').first().waitFor();
+    await page.getByRole('article').locator('img').first().waitFor();
     await show('library');
     await card.click();
     const board = page.getByRole('application');

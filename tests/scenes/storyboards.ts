@@ -32,10 +32,10 @@ export const tour: Tour = {
     });
     await app.open('/library/storyboards');
     const card = page.getByRole('button', { name: 'Music video' });
-    await card.locator('img').waitFor();
+    await page.getByRole('article').locator('img').waitFor();
     await show('library');
     await card.click();
-    await page.getByRole('button', { name: 'Panel 4', exact: true }).locator('img').waitFor();
+    await page.getByTestId('panel').last().locator('img').waitFor();
     await show('editor');
     await press(page, 'Panel 2');
     await page.getByRole('textbox', { name: 'Caption' }).hover();

@@ -1,3 +1,3 @@
 export { strokePath } from './outline';
 export { drawingToSvg, type InkPalette } from './paint';
-export { blankDrawing, drawingSchema, strokeSchema, type Drawing, type Stroke, type Tool } from './schema';
+export { blankDrawing, drawingSchema, type Drawing, type Stroke, type Tool } from './schema';

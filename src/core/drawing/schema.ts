@@ -20,7 +20,7 @@ const pointsSchema = z
   .min(2)
   .refine((points) => points.length % 2 === 0);
 
-export const strokeSchema = z.object({
+const strokeSchema = z.object({
   tool: z.enum(TOOLS),
   /** An ink, or a fixed `#rrggbb`. */
   color: z.string().regex(new RegExp(`^(${INKS.join('|')}|#[0-9a-f]{6})$`)),

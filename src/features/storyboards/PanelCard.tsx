@@ -2,7 +2,7 @@ import { GripVertical } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { Glyph, Label, Sheetlet, Touchable, webProps } from '@/components/ui';
+import { Glyph, Label, Sheetlet, Touchable, TouchName, webProps } from '@/components/ui';
 import type { Panel } from '@/core/storyboards/schema';
 import { useFormat } from '@/i18n/useFormat';
 import { PanelPicture } from './PanelPicture';
@@ -25,6 +25,9 @@ export function PanelCard({ itemId, panel, index, onOpen, onMove }: PanelCardPro
   return (
     <Sheetlet className="flex-row">
       <Touchable
+        detailed
+        testID="panel"
+        accessibilityHint={panel.caption}
         label={t('storyboards.panel', { number })}
         className="flex-1 flex-row gap-3 rounded-card p-3.5 pe-0"
         onPress={onOpen}
@@ -33,7 +36,9 @@ export function PanelCard({ itemId, panel, index, onOpen, onMove }: PanelCardPro
           <PanelPicture itemId={itemId} picture={panel.picture} />
         </View>
         <View className="flex-1 gap-0.5">
-          <Label variant="title">{number}</Label>
+          <TouchName>
+            <Label variant="title">{number}</Label>
+          </TouchName>
           <Label variant="small" tone="soft">
             {t(`storyboards.shots.${panel.shot}`)} · {seconds}
           </Label>
