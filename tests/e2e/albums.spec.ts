@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { hollowMp4, landscapePng, storePhoto } from '../support/files';
 import { expect, test } from './harness';
+import { card } from './support/library';
 import {
   button,
   dragThrough,
@@ -33,7 +34,7 @@ test('a batch arrives with real thumbnails, its bad file is named, and the origi
   await button(report, 'Close').click();
   await expect(page.getByRole('article')).toHaveCount(2);
   await expect(button(page, '東京')).toBeVisible();
-  await expect.poll(() => pixelSize(button(page, 'harbour 🌅.PNG').locator('img'))).toEqual([512, 384]);
+  await expect.poll(() => pixelSize(card(page, 'harbour 🌅.PNG').locator('img'))).toEqual([512, 384]);
 
   await button(page, 'harbour 🌅.PNG').click();
   await expect.poll(() => pixelSize(page.getByRole('img', { name: 'harbour' }))).toEqual([1024, 768]);
@@ -114,7 +115,7 @@ test('a video gets a poster and plays; one without a decoder is kept and names i
   const hevc = hollowMp4('hvc1');
   await importInto(page, [upload('sea.webm', await recordClip(page)), upload('FILM.MOV', hevc)]);
 
-  await expect.poll(() => pixelSize(button(page, 'sea.webm').locator('img'))).toEqual([320, 180]);
+  await expect.poll(() => pixelSize(card(page, 'sea.webm').locator('img'))).toEqual([320, 180]);
   await button(page, 'FILM.MOV').click();
   await expect(page.getByText('This device cannot play this HEVC (H.265) video.')).toBeVisible();
   expect(await saved(button(page, 'Open in…'))).toEqual({ name: 'FILM.MOV', bytes: hevc });
