@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { chromium, type TestInfo } from '@playwright/test';
+import { chromium } from '@playwright/test';
 import Sqlite from 'better-sqlite3';
 import { version } from '../../package.json';
 import { expect, test } from './harness';
@@ -44,14 +44,14 @@ test('a second start finds the first, and only the owner can read the data', asy
   expect(['.', 'library.db', 'library.db-wal', 'run.url'].filter(readable)).toEqual([]);
 });
 
-test('a port in use is reported', async ({ launch }, testInfo) => {
+test('a port in use is reported', async ({ launch }) => {
   const { port } = new URL((await launch({ path: null })).url);
-  const result = await command('--data-dir', testInfo.outputPath('data'), '--no-window', '--port', port);
+  const result = await command('--data-dir', test.info().outputPath('data'), '--no-window', '--port', port);
   expect(result).toMatchObject({ code: 1, stderr: expect.stringContaining('address already in use') });
 });
 
-test('a library from a newer version is refused untouched', async ({}, testInfo) => {
-  const file = testInfo.outputPath('library.db');
+test('a library from a newer version is refused untouched', async () => {
+  const file = test.info().outputPath('library.db');
   new Sqlite(file).exec('PRAGMA user_version = 9999').close();
   const before = fs.readFileSync(file);
   const result = await command('--data-dir', path.dirname(file), '--no-window');
@@ -60,9 +60,9 @@ test('a library from a newer version is refused untouched', async ({}, testInfo)
 });
 
 /** Starts the command with a shell script as its browser. */
-async function startWithBrowser(testInfo: TestInfo, script: string) {
+async function startWithBrowser(script: string) {
   test.skip(process.platform === 'win32', 'The browser is started through a shell script');
-  const [dataDir, browser] = [testInfo.outputPath('data'), testInfo.outputPath('browser')];
+  const [dataDir, browser] = [test.info().outputPath('data'), test.info().outputPath('browser')];
   fs.writeFileSync(browser, `#!/bin/sh\n${script}\n`, { mode: 0o700 });
   const env = { ...process.env, CHROME_PATH: browser };
   const child = spawn(process.execPath, [CLI, ...SAFE_FLAGS, '--data-dir', dataDir], { env });
@@ -71,24 +71,21 @@ async function startWithBrowser(testInfo: TestInfo, script: string) {
   return { child, dataDir, url: line.split(' ').at(-1) as string };
 }
 
-test('each start opens a window, without putting the run’s token on a command line', async ({}, testInfo) => {
-  const calls = testInfo.outputPath('calls');
+test('each start opens a window, without putting the run’s token on a command line', async () => {
+  const calls = test.info().outputPath('calls');
   fs.writeFileSync(calls, '');
-  const { dataDir, url } = await startWithBrowser(testInfo, `echo "$1" >> '${calls}'`);
+  const { dataDir, url } = await startWithBrowser(`echo "$1" >> '${calls}'`);
   await command('--data-dir', dataDir);
   await expect.poll(() => fs.readFileSync(calls, 'utf8').match(/^--app=http/gm)).toHaveLength(2);
   expect(fs.readFileSync(calls, 'utf8')).not.toContain(new URL(url).search);
 });
 
-test('the real window saves as it closes, leaves nothing typed in its profile, and ends the process', async ({}, testInfo) => {
+test('the real window saves as it closes, leaves nothing typed in its profile, and ends the process', async () => {
   const { executablePath = chromium.executablePath(), args } = browserOptions();
   const flags = ['--headless', '--no-sandbox', '--remote-debugging-port=0', ...args!].map(
     (flag) => `'${flag}'`,
   );
-  const { child, dataDir, url } = await startWithBrowser(
-    testInfo,
-    `exec '${executablePath}' "$@" ${flags.join(' ')}`,
-  );
+  const { child, dataDir, url } = await startWithBrowser(`exec '${executablePath}' "$@" ${flags.join(' ')}`);
   const portFile = path.join(dataDir, 'window/DevToolsActivePort');
   const debuggingPort = () => (fs.existsSync(portFile) ? parseInt(fs.readFileSync(portFile, 'utf8')) : 0);
   await expect.poll(debuggingPort, { timeout: 60_000 }).toBeGreaterThan(0);

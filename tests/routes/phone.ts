@@ -25,7 +25,7 @@ export function eventually<Found>(query: () => Found): Promise<Found> {
       }
       return query();
     },
-    { timeout: Number(process.env.PAT) || 60_000 },
+    { timeout: 60_000 },
   );
 }
 
