@@ -61,10 +61,11 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const { colors } = useTheme();
   const [hovered, setHovered] = useState(false);
-  // An image, so that it lies over whatever colour the control has.
+  // An image, so that it lies over whatever colour the control has. Over a selection it would cost contrast.
   const wash =
     Platform.OS === 'web' &&
     hovered &&
+    !selected &&
     !rest.disabled &&
     ({ backgroundImage: `linear-gradient(${colors.hovered}, ${colors.hovered})` } as ViewStyle);
 
