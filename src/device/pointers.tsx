@@ -40,7 +40,11 @@ export function PointerArea({ label, onPointer, children }: PointerAreaProps) {
   useLayoutEffect(() => reportTo(onPointer));
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={[StyleSheet.absoluteFill, { overflow: 'hidden', direction: 'ltr' }]}>
+      <View
+        aria-label={label}
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, { overflow: 'hidden', direction: 'ltr' }]}
+      >
         {children}
       </View>
     </GestureDetector>
