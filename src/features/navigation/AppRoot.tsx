@@ -9,6 +9,7 @@ import { FirstLaunchGate } from '../first-launch/FirstLaunchGate';
 import { AppLockGate } from '../lock/AppLockGate';
 import { RecorderBar } from '../recordings/RecorderBar';
 import { Providers } from './Providers';
+import { SafeRegion } from './SafeRegion';
 
 function Screens(): ReactNode {
   const { colors, motion } = useTheme();
@@ -29,7 +30,9 @@ export function AppRoot(): ReactNode {
     <Providers>
       <FirstLaunchGate>
         <AppLockGate>
-          <Screens />
+          <SafeRegion>
+            <Screens />
+          </SafeRegion>
           <ImportStatus />
           <RecorderBar />
         </AppLockGate>

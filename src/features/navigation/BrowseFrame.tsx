@@ -1,9 +1,9 @@
 import { Slot } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useIsWide } from '@/components/ui';
 import { BottomBar } from './BottomBar';
+import { SafeRegion } from './SafeRegion';
 import { SideRail } from './SideRail';
 
 /** Home, Library and Trash. A Slot mounts only the one on show, so a place that is left holds no grant. */
@@ -12,10 +12,10 @@ export function BrowseFrame(): ReactNode {
   return (
     <View className={`flex-1 ${isWide ? 'flex-row' : ''}`}>
       {isWide && <SideRail />}
-      {/* Its own provider, so that the screen leaves no room for an edge that the bar already covers. */}
-      <SafeAreaProvider>
+
+      <SafeRegion>
         <Slot />
-      </SafeAreaProvider>
+      </SafeRegion>
       {!isWide && <BottomBar />}
     </View>
   );
