@@ -9,8 +9,9 @@ cd "$work"
 
 try() {
   local name=$1 source=$2
-  npm install --global --install-links --prefix "$work/$name" "$source"
-  local command=$work/$name/bin/creative-notes
+  mkdir "$name"
+  (cd "$name" && npm init --yes >/dev/null && npm install --no-audit --no-fund "$source")
+  local command=$work/$name/node_modules/.bin/creative-notes
   "$command" --version
   "$command" --help
   (cd "$checkout" && INSTALLED_CLI=$command npx playwright test --project=desktop --grep '@check-[1237]\b')

@@ -1,6 +1,6 @@
 // The three canvases with content on them, drawn as on a phone and driven through its gesture.
-import { eventually, find, show } from './phone';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { eventually, find, press, show } from './phone';
+import { act, screen } from '@testing-library/react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { KINDS, type Kind, type PayloadOf } from '@/core/kinds';
@@ -13,9 +13,9 @@ beforeAll(() => workspace.settings.update({ firstLaunchDone: true }));
 async function open<K extends Kind>(kind: K, payload: PayloadOf<K>) {
   const { id } = await workspace.items.create({ kind, folderId: null, title: 'Study', payload });
   show(`/library/${KINDS[kind].area}`);
-  await userEvent.press(await find('button', 'Study'));
+  await press('Study');
   return async function saved() {
-    await userEvent.press(await find('button', 'Back'));
+    await press('Back');
     await eventually(() => expect(screen.queryByDisplayValue('Study')).toBeNull());
     return (await workspace.items.get(id, kind)).payload;
   };
@@ -48,8 +48,8 @@ it('drags an element of a board', async () => {
 it('moves a panel of a storyboard from its sheet', async () => {
   const picture = { type: 'drawing' as const, drawing: drawingOf([stroke('line', [0, 0, 90, 90])]) };
   const saved = await open('storyboard', { panels: [{ ...blankPanel('a'), picture }, blankPanel('b')] });
-  await userEvent.press(await find('button', 'Panel 1'));
-  await userEvent.press(await find('button', 'Move later'));
-  await userEvent.press(await find('button', 'Done'));
+  await press('Panel 1');
+  await press('Move later');
+  await press('Done');
   expect((await saved()).panels.map(({ id }) => id)).toEqual(['b', 'a']);
 });

@@ -1,4 +1,4 @@
-import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
 // The router's helper swaps in a partial mock of Reanimated. The real one runs under Jest.
 jest.dontMock('react-native-reanimated');
@@ -30,3 +30,7 @@ export function eventually<Found>(query: () => Found): Promise<Found> {
 }
 
 export const find = (role: string, name: string) => eventually(() => screen.getAllByRole(role, { name })[0]!);
+
+/** Finds and presses in one step, since a list may replace its cards between the two. */
+export const press = (name: string) =>
+  eventually(() => fireEvent.press(screen.getAllByRole('button', { name })[0]!, { nativeEvent: {} }));

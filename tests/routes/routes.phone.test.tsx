@@ -1,6 +1,6 @@
 // Every route, drawn as on a phone, over the real core and the phone's own ports.
-import { eventually, find, show } from './phone';
-import { screen, userEvent } from '@testing-library/react-native';
+import { eventually, find, press, show } from './phone';
+import { screen } from '@testing-library/react-native';
 import { AREAS } from '@/core/kinds/areas';
 import { bytesSource, uploadAttachment } from '@/core/media/upload';
 import { workspace } from '@/device/connection';
@@ -71,7 +71,7 @@ describe('after the first launch', () => {
         payload: blank?.() ?? (await importedFile(kind)),
       } as never);
     show(`/library/${area}`);
-    await userEvent.press(await find('button', title));
+    await press(title);
     await eventually(() => screen.getByDisplayValue(title));
   });
 
@@ -82,7 +82,7 @@ describe('after the first launch', () => {
 
   it('refuses to record without the microphone, and offers the settings', async () => {
     show('/library/recordings');
-    await userEvent.press(await find('button', 'New recording'));
+    await press('New recording');
     await find('button', 'Open settings');
   });
 });
