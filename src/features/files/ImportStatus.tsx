@@ -20,7 +20,12 @@ export function ImportStatus(): ReactNode {
   if (total > 0) {
     const current = number(Math.min(finished + 1, total));
     return (
-      <View className="border-t border-hairline bg-sheet px-[18px]" style={{ paddingBottom: bottom }}>
+      <View
+        role="region"
+        aria-label={t('common.import')}
+        className="border-t border-hairline bg-sheet px-[18px]"
+        style={{ paddingBottom: bottom }}
+      >
         <View className="w-full max-w-xl flex-row items-center gap-3 self-center py-2">
           <View className="flex-1">
             <ProgressBar
