@@ -6,7 +6,7 @@ import { bytesSource } from '@/core/media/upload';
 
 export const sha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
 
-export function paintPng(width: number, height: number, colourAt: (x: number, y: number) => number[]) {
+function paintPng(width: number, height: number, colourAt: (x: number, y: number) => number[]) {
   const png = new PNG({ width, height });
   for (let at = 0; at < width * height; at++) {
     const [red, green, blue, alpha = 255] = colourAt(at % width, Math.floor(at / width));

@@ -21,4 +21,4 @@ export { Layer } from './sheets/Layer';
 export { Menu, type Anchor } from './sheets/Menu';
 export { Sheet } from './sheets/Sheet';
 export * from './themed';
-export type { Action, MenuEntry } from './types';
+export type { MenuEntry } from './types';
