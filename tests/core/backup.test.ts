@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { restoreBackup } from '@/core/backup/restore';
 import { bytesSource } from '@/core/media/upload';
 import { openTestDevice, PASSWORD } from '../support/core';
-import { addFolder, addNote, filesUnder, notePayload, titlesIn } from '../support/library';
+import { addFolder, addNote, filesHolding, filesUnder, notePayload, titlesIn } from '../support/library';
 
 const PICTURE = randomBytes(1_500_000);
 
@@ -109,4 +109,34 @@ test('one file that had rotted on the device does not cost the rest of the backu
   const { device, image } = await filled();
   fs.appendFileSync(path.join(device.dataDir, 'blobs', `${image.sha256}.png`), 'rot');
   expect(await restore(await openTestDevice(), await backUp(device))).toMatchObject({ restored: 2 });
+});
+
+test('a restore finishes though the app locks while its records are being read', async () => {
+  const { zip } = await filled();
+  const { workspace, clock } = await openTestDevice();
+  await workspace.lock.setPassword(PASSWORD);
+  await workspace.lock.setAppLock(true, PASSWORD);
+  async function finish(id) {
+    await workspace.lock.away();
+    clock.advance(61_000);
+    await workspace.lock.back();
+    return workspace.media.finish(id);
+  }
+  const locking = { ...workspace, media: { ...workspace.media, finish } };
+  expect(await restore({ workspace: locking }, zip)).toEqual({ restored: 2, conflicts: 0 });
+});
+
+test('what is locked during a backup leaves no plain file once the backup ends', async () => {
+  const device = await openTestDevice();
+  const { workspace } = device;
+  await workspace.lock.setPassword(PASSWORD);
+  const image = await device.upload(Buffer.concat([PICTURE, Buffer.from('quillmarker')]), 'png');
+  const note = await addNote(workspace, 'Song', 'words', null, [image.id]);
+  let sent = 0;
+  for await (const piece of device.published.get(await workspace.backup.export()).stream()) {
+    if ((sent += piece.length) > 1_000_000 && !(await workspace.lock.gate(note.id))) {
+      await workspace.lock.lock([note.id]);
+    }
+  }
+  expect(filesHolding(device.dataDir, 'quillmarker')).toEqual([]);
 });

@@ -173,6 +173,21 @@ describe('media', () => {
     expect(await workspace.media.read(note.id, image.id)).toHaveLength(7);
   });
 
+  test('undo also works in a new item whose id was issued before the window was reopened', async () => {
+    const { workspace, upload } = await openTestDevice();
+    const id = await workspace.items.newId();
+    await workspace.items.close(id);
+    const image = await upload(Buffer.from('picture'), 'png', { itemId: id });
+    const draft = { title: '', payload: notePayload('x', [image.id]) };
+    const note = await workspace.items.create({ id, kind: 'note', folderId: null, ...draft });
+    const { version } = await workspace.items.save(id, note.version, {
+      title: '',
+      payload: notePayload('x'),
+    });
+    await workspace.items.save(id, version, draft);
+    expect(await workspace.media.read(id, image.id)).toHaveLength(7);
+  });
+
   test('uploads that a kill left behind are removed, and an extension never makes a path', async () => {
     const device = await openTestDevice();
     expect((await device.upload(Buffer.from('one'), '../../x')).extension).toBe('');

@@ -134,6 +134,21 @@ describe('a locked folder', () => {
     expect(filesHolding(device.dataDir, MARKER)).toEqual([]);
   });
 
+  test('does not fill the disk with a copy that cannot fit, and is encrypted once there is room', async () => {
+    let free = Infinity;
+    const secrets = await withSecrets(({ files }) => ({ files: { ...files, freeBytes: async () => free } }));
+    const { device, folder, note } = secrets;
+    const open = await addNote(device.workspace, 'Lyrics', 'inkmarker');
+    await device.workspace.items.get(note.id, 'note');
+    free = PICTURE.length;
+    await expect(device.workspace.lock.lock([folder, open.id])).rejects.toThrow('core.diskFull');
+    expect(filesHolding(device.dataDir, 'inkmarker')).toEqual([]);
+    free = Infinity;
+    await device.restart();
+    expect(filesHolding(device.dataDir, MARKER)).toEqual([]);
+    await expectWhole(secrets);
+  });
+
   test('with a damaged file unlocks, says so once, and keeps that file', async () => {
     const { device, folder } = await withSecrets();
     await device.workspace.lock.lock([folder]);

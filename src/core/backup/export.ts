@@ -91,5 +91,7 @@ export async function* exportBackup(
     yield* writeZip(inputs(), new Date(ports.clock.now()));
   } finally {
     for (const release of pinned.values()) release();
+    // What was locked meanwhile has kept its plain files for this backup alone.
+    await blobs.collect();
   }
 }

@@ -9,7 +9,7 @@ import { mergeBackup, survey, type Survey } from './merge';
 import type { BackupApi, RestoreRequest } from './types';
 
 /** A restore that is under way finishes under the app lock: it needs the records that were staged before. */
-export const BACKUP_METHODS_OPEN_WHILE_LOCKED: (keyof BackupApi)[] = ['restore'];
+export const BACKUP_METHODS_OPEN_WHILE_LOCKED: (keyof BackupApi)[] = ['plan', 'restore'];
 
 export function createBackupApi(window: AppWindow): BackupApi {
   const { device } = window;
@@ -18,6 +18,7 @@ export function createBackupApi(window: AppWindow): BackupApi {
     { manifest: text, recordsId, reviveDeleted }: RestoreRequest,
     work: (found: Survey, reader: BlobReader, manifest: Manifest) => Promise<Result>,
   ): Promise<Result> {
+    window.requireUnlockedOrBatch();
     const manifest = parseManifest(text);
     const staged = window.holds.find(null, recordsId);
     if (!staged) throw new AppError('core.missingMedia');
@@ -41,12 +42,10 @@ export function createBackupApi(window: AppWindow): BackupApi {
       }),
     plan: (request) =>
       surveyed(request, async ({ missingBlobs, deletedSince }) => ({ blobs: missingBlobs, deletedSince })),
-    async restore(request) {
-      window.requireUnlockedOrBatch();
-      return surveyed(request, (found, reader, manifest) => {
+    restore: (request) =>
+      surveyed(request, (found, reader, manifest) => {
         if (found.missingBlobs.length > 0) throw new AppError('backup.damaged');
         return mergeBackup(device, reader, manifest, found, request.reviveDeleted);
-      });
-    },
+      }),
   };
 }

@@ -114,7 +114,8 @@ export function createItemsApi(window: AppWindow): ItemsApi {
       writable.add(id);
       return id;
     },
-    async create({ id = randomId(ports.crypto), kind, folderId, locked, lockedLike, ...draft }) {
+    async create({ id: issuedId, kind, folderId, locked, lockedLike, ...draft }) {
+      const id = issuedId ?? randomId(ports.crypto);
       if (!ID_PATTERN.test(id) || records.row(id)) throw new AppError('core.invalidItem');
       const checked = check(id, kind, draft as Draft);
       if (!writable.has(id) && checked.content.attachments.length === 0) window.requireUnlockedOrBatch();
@@ -129,6 +130,8 @@ export function createItemsApi(window: AppWindow): ItemsApi {
         locked: ownLock,
       });
       records.write(() => store(meta, checked, model?.vault_id));
+      // An editor's id outlives a re-lock or a reload, which the window's note of it does not.
+      if (issuedId) writable.add(id);
       hold(id, checked.content);
       return itemOf(records.row(id) as RecordRow, checked.content, checked.payload);
     },

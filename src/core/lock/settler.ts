@@ -58,6 +58,8 @@ export class Settler {
     };
     const failures: unknown[] = [];
     const conversions: Conversions = new Map();
+    const convertHolds = (): Promise<unknown> =>
+      this.convertHolds(conversions).catch((error: unknown) => failures.push(error));
     try {
       for (let start = 0; start < queued.length; start += BATCH) {
         const ids = queued.slice(start, start + BATCH).map(({ id }) => id);
@@ -67,14 +69,14 @@ export class Settler {
             if (hasCode(error, 'core.damagedMedia')) this.dequeue(id);
           });
         this.storeBatch(ids, conversions);
-        await this.convertHolds(conversions);
+        await convertHolds();
         for (const { release } of conversions.values()) release();
         conversions.clear();
         // Freeing each batch's old blobs keeps the extra space small.
         await this.blobs.collect();
         await advance(ids.length);
       }
-      if (this.records.needsScrub.get()) await this.convertHolds(conversions);
+      if (this.records.needsScrub.get()) await convertHolds();
     } finally {
       for (const { release } of conversions.values()) release();
     }
@@ -158,6 +160,8 @@ export class Settler {
     const missing = (await this.blobs.size(attachment.blob)) === null;
     const reader = missing ? NO_BYTES : await openStored(crypto, this.blobs, attachment);
     try {
+      // Every later write retries this, and must not find the disk filled by the attempt.
+      await this.blobs.requireRoom(reader.size);
       const sink = attachmentSink(
         crypto,
         await this.blobs.create(),

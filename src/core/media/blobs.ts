@@ -8,6 +8,8 @@ import { piecesOf, type ByteSource } from './upload';
 
 export const BLOB_NAME = /^[0-9a-f]{64}(\.[a-z0-9]{1,16})?$/;
 export const UPLOADS_FOLDER = 'uploads';
+/** Left free, so that the database can still save. */
+const SPARE_BYTES = 16 * 1024 * 1024;
 
 export function blobPath(name: string): string {
   if (!BLOB_NAME.test(name)) throw new AppError('core.damagedItem');
@@ -82,6 +84,10 @@ export class BlobStore {
       read: (offset, length) => file.read(offset, Math.max(0, Math.min(length, size - offset))),
       close: () => file.close(),
     };
+  }
+
+  async requireRoom(size: number): Promise<void> {
+    if (size + SPARE_BYTES > (await this.ports.files.freeBytes())) throw new AppError('core.diskFull');
   }
 
   async create(uploadId = randomId(this.ports.crypto)): Promise<BlobWriter> {

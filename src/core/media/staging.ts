@@ -1,5 +1,4 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { AppError } from '../errors';
 import { createQueue } from '../jobs/queue';
 import { infoOf } from '../library/items';
 import { openKey, sealKey } from '../lock/sealing';
@@ -9,9 +8,6 @@ import type { AppWindow } from '../workspace/appWindow';
 import type { AttachmentWriter, InterruptedUpload, Upload } from '../workspace/service';
 import { sha256Of, UPLOADS_FOLDER, type StoredBlob } from './blobs';
 import { attachmentSink, decryptingReader, plainSize } from './cipher';
-
-/** Left free, so that the database can still save. */
-const SPARE_BYTES = 16 * 1024 * 1024;
 
 export interface UploadRow {
   id: string;
@@ -30,10 +26,9 @@ function safeExtension(extension: string): string {
 
 export async function stage(window: AppWindow, upload: Upload): Promise<AttachmentWriter> {
   const { records, blobs, vaults, ports, activeUploads } = window.device;
-  const { crypto, database, files } = ports;
+  const { crypto, database } = ports;
   const { folderId, itemId, recoveryNote, size } = upload;
-  if (size !== undefined && size + SPARE_BYTES > (await files.freeBytes()))
-    throw new AppError('core.diskFull');
+  if (size !== undefined) await blobs.requireRoom(size);
 
   const id = randomId(crypto);
   const extension = safeExtension(upload.extension);

@@ -10,6 +10,9 @@ const SNIPPET_LENGTH = 160;
 /** Returns a function that splits text into runs, marking the words that the phrases match. */
 export function createHighlighter(phrases: Phrase[]): (text: string, asSnippet: boolean) => TextRun[] {
   const finder = wordFinder();
+  const longestPhrase = Math.max(...phrases.map(({ length }) => length));
+  // Folding is the costly part, and a long text repeats its words.
+  const terms = new Map<string, string>();
 
   function matches(text: string, asSnippet: boolean): [number, number][] {
     const found: [number, number][] = [];
@@ -17,8 +20,9 @@ export function createHighlighter(phrases: Phrase[]): (text: string, asSnippet: 
     finder.lastIndex = 0;
     for (let word = finder.exec(text); word; word = finder.exec(text)) {
       if (asSnippet && found[0] && word.index > found[0][0] + SNIPPET_LENGTH) break;
-      const term = fold(word[0]);
-      words.push({ term, start: word.index });
+      let term = terms.get(word[0]);
+      if (term === undefined) terms.set(word[0], (term = fold(word[0])));
+      if (words.push({ term, start: word.index }) > longestPhrase) words.shift();
       for (const phrase of phrases) {
         if (!term.startsWith(phrase[phrase.length - 1] ?? '') || words.length < phrase.length) continue;
         const tail = words.slice(-phrase.length);

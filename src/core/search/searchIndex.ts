@@ -69,10 +69,13 @@ export class SearchIndex {
       [query, area ?? null, limit],
     );
     const highlight = createHighlighter(words.map((word) => word.split(' ')));
-    return rows.map((row) => ({
-      row,
-      title: highlight(row.title ?? '', false),
-      snippet: highlight(textOf(row), true),
-    }));
+    const found: Found[] = [];
+    for (const row of rows) {
+      found.push({ row, title: highlight(row.title ?? '', false), snippet: highlight(textOf(row), true) });
+      await this.ports.scheduler.breathe();
+    }
+    // One may have been locked meanwhile.
+    const sql = 'SELECT 1 FROM records WHERE seq = ? AND NOT protected';
+    return found.filter(({ row }) => this.ports.database.get(sql, [row.seq]));
   }
 }
