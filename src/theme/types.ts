@@ -35,8 +35,7 @@ export interface ThemeColors {
   scrollbar: string;
 }
 
-export const INK_ROLES = ['ink', 'red', 'orange', 'yellow', 'green', 'blue', 'violet', 'grey'] as const;
-export type InkRole = (typeof INK_ROLES)[number];
+type InkRole = 'ink' | 'red' | 'orange' | 'yellow' | 'green' | 'blue' | 'violet' | 'grey';
 
 export interface ContentColors {
   note: { page: string; heading: string; checkbox: string; tick: string; done: string; embed: string };

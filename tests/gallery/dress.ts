@@ -12,7 +12,7 @@ export interface Outfit {
 }
 
 /** Waits for the fonts, images and frames of the page and of any editor in it. */
-export async function settle(page: Page) {
+async function settle(page: Page) {
   for (const frame of page.frames()) {
     await frame
       .evaluate(

@@ -9,4 +9,3 @@ export { LockDrawing } from './LockDrawing';
 export { Sheetlet } from './Sheetlet';
 export { TitleStroke } from './TitleStroke';
 export { useControlStyle } from './useControlStyle';
-export type { Tone } from './tone';
