@@ -96,6 +96,31 @@ test('a save that is still failing when the app locks goes through afterwards', 
     .toMatchObject({ title: 'Typed just before', payload: note.payload });
 });
 
+test('a note open in a locked folder asks once after a re-lock, and Back finds the folder open', async ({
+  app,
+  app: { page },
+}) => {
+  const { note } = await lockedDiary(app);
+  await app.open('/library/notes');
+  await diary(page).click();
+  await enterPassword(page);
+  await button(page, note.title).click();
+  await page.getByRole('textbox', { name: 'Title' }).waitFor();
+  await stayAway(app, 61_000);
+  await enterPassword(page);
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(note.title);
+  await button(page, 'Back').last().click();
+  await expect(card(page, note.title)).toBeVisible();
+
+  await button(page, 'New note').click();
+  await page.getByRole('textbox', { name: 'Title' }).waitFor();
+  await stayAway(app, 61_000);
+  await enterPassword(page);
+  await page.getByRole('textbox', { name: 'Title' }).fill('Begun afterwards');
+  await button(page, 'Back').last().click();
+  await expect(card(page, 'Begun afterwards')).toBeVisible();
+});
+
 test('a note is locked with a first password, opened, and unlocked', async ({ app, app: { page } }) => {
   await addNote(app, 'Lyrics', 'quillmarker');
   await app.open('/library/notes');

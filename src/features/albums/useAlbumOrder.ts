@@ -26,7 +26,13 @@ async function idsIn(area: Area, folderId: string | null): Promise<string[]> {
 function useIds(area: Area, album: string | null, enabled: boolean): string[] | undefined {
   // Kept for a moment, as each step through an album mounts a new viewer.
   const options = { enabled, gcTime: 5000, staleTime: 5000 };
-  return useWorkspaceQuery(['album-order', area, album], () => idsIn(area, album), options).data;
+  const { data, isError } = useWorkspaceQuery(
+    ['album-order', area, album],
+    () => idsIn(area, album),
+    options,
+  );
+  // The album that was last on screen may have been locked or erased since.
+  return isError ? [] : data;
 }
 
 /** The ids of the album that an item was opened from, in the grid's order; failing that, of its own. */

@@ -1,6 +1,7 @@
 import { ArchiveRestore, Save } from 'lucide-react-native';
-import { useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 import { Button, ListRow, Notice, ProgressBar } from '@/components/ui';
 import { confirm, errorMessage } from '@/components/ui/feedback';
 import { restoreBackup } from '@/core/backup/restore';
@@ -15,12 +16,21 @@ import { useFormat } from '@/i18n/useFormat';
 type Task = 'export' | 'restore';
 type Outcome = { tone: 'success' | 'danger'; message: string };
 
+interface BackupState {
+  running: { task: Task; progress: number } | null;
+  outcome: Outcome | null;
+  cancelled: boolean;
+}
+
+/** Outside React: long work outlasts this screen and the app lock, and how it ended must still be told. */
+const useBackup = create<BackupState>(() => ({ running: null, outcome: null, cancelled: false }));
+const setRunning = (running: BackupState['running']): void => useBackup.setState({ running });
+const setOutcome = (outcome: Outcome | null): void => useBackup.setState({ outcome });
+
 export function BackupSettings(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const [running, setRunning] = useState<{ task: Task; progress: number } | null>(null);
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
-  const cancelled = useRef(false);
+  const { running, outcome } = useBackup();
 
   async function save(): Promise<void> {
     const show = (progress: number): void => setRunning({ task: 'export', progress });
@@ -35,7 +45,7 @@ export function BackupSettings(): ReactNode {
   async function restore(): Promise<void> {
     const [file] = await pickFiles();
     if (!file) return;
-    cancelled.current = false;
+    useBackup.setState({ cancelled: false });
     const allowClose = holdClose();
     const { restored, conflicts } = await restoreBackup(workspace, file, {
       shouldRevive: (count) =>
@@ -45,7 +55,7 @@ export function BackupSettings(): ReactNode {
           confirmLabel: t('backup.bringBack'),
         }),
       onProgress(done, total) {
-        if (cancelled.current) throw new AppError('core.cancelled');
+        if (useBackup.getState().cancelled) throw new AppError('core.cancelled');
         setRunning({ task: 'restore', progress: done / total });
       },
     }).finally(() => {
@@ -76,7 +86,11 @@ export function BackupSettings(): ReactNode {
       <>
         <ProgressBar label={t(`backup.${running.task}`)} value={running.progress} />
         {running.task === 'restore' && (
-          <Button variant="quiet" label={t('common.cancel')} onPress={() => (cancelled.current = true)} />
+          <Button
+            variant="quiet"
+            label={t('common.cancel')}
+            onPress={() => useBackup.setState({ cancelled: true })}
+          />
         )}
       </>
     );

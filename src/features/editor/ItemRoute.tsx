@@ -14,6 +14,10 @@ import { createAutosave, openAutosaves, type Autosave } from './autosave';
 /** `in` is set for a new item: its folder's id, or `root`. */
 type Params = { kind: Kind; id: string; in?: string };
 
+function folderOf(place: Params['in']): string | null {
+  return place && place !== 'root' ? place : null;
+}
+
 function uiOf(kind: Kind): KindUi<Kind> | undefined {
   const definition = definitionOf(kind);
   return definition && (AREA_UI[definition.area].kinds[kind] as KindUi<Kind> | undefined);
@@ -25,7 +29,7 @@ async function open({ kind, id, in: place }: Params): Promise<Autosave> {
   const unsaved = openAutosaves.get(id);
   if (unsaved) return unsaved;
   if (place && ui.blank && !(await workspace.library.entry(id))) {
-    return createAutosave({ id, kind, folderId: place === 'root' ? null : place, blank: ui.blank() });
+    return createAutosave({ id, kind, folderId: folderOf(place), blank: ui.blank() });
   }
   return createAutosave({ item: await workspace.items.get(id, kind) });
 }
@@ -59,7 +63,13 @@ function LoadedItem({ kind, id, in: place }: Params): ReactNode {
 export function ItemRoute(): ReactNode {
   const params = useLocalSearchParams<Params>();
   return (
-    <GrantGate key={params.id} id={params.id} onDismiss={goBack} cover={<Backdrop />}>
+    <GrantGate
+      key={params.id}
+      id={params.id}
+      newIn={folderOf(params.in) ?? undefined}
+      onDismiss={goBack}
+      cover={<Backdrop />}
+    >
       <LoadedItem {...params} />
     </GrantGate>
   );

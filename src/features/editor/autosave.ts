@@ -45,11 +45,14 @@ export function createAutosave(opening: Opening): Autosave {
   let savedEdits = 0;
   let saving = false;
   let viewers = 0;
+  let shownBefore = false;
   let allowClose: (() => void) | null = null;
   let stopListening: (() => void)[] = [];
 
   // The failure is in `saveError`, and `save` has arranged the retry.
   const flushQuietly = (): void => void flush().catch(() => undefined);
+  // An item that was locked or erased elsewhere cannot be read; what is on screen can still be saved.
+  const refreshQuietly = (): void => void inTurn(refresh).catch(() => undefined);
   const soon = debounce(flushQuietly, PAUSE_MS, { maxWait: LONGEST_WAIT_MS });
   const retryLater = debounce(flushQuietly, RETRY_MS);
 
@@ -143,8 +146,7 @@ export function createAutosave(opening: Opening): Autosave {
       onBackground(flushQuietly),
       subscribe((event) => {
         if (event.type !== 'records' || saving || viewers === 0 || !event.ids.includes(id)) return;
-        // An item that was locked or erased elsewhere cannot be read; what is on screen can still be saved.
-        inTurn(refresh).catch(() => undefined);
+        refreshQuietly();
       }),
     ];
   }
@@ -153,6 +155,9 @@ export function createAutosave(opening: Opening): Autosave {
     store,
     show() {
       if (openAutosaves.get(id) !== autosave) begin();
+      // Unseen, it followed no changes, and may have closed the item in the core.
+      if (shownBefore) refreshQuietly();
+      shownBefore = true;
       viewers += 1;
       return () => {
         viewers -= 1;

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { reportError } from '@/components/ui/feedback';
 import { hasCode } from '@/core/errors';
 import { createQueue } from '@/core/jobs/queue';
@@ -8,6 +9,8 @@ import { askForGrant, dismissPrompt, holdGrant } from './grants';
 
 interface GrantGateProps {
   id: string;
+  /** The folder whose lock stands in while `id` is a new item that has not been saved. */
+  newIn?: string;
   /** The prompt was dismissed, or what is shown came under a new lock. */
   onDismiss(): void;
   /** Shown until it is open. */
@@ -16,9 +19,12 @@ interface GrantGateProps {
 }
 
 /** Shows its children only while this window may read `id`, and holds that grant meanwhile. */
-export function GrantGate({ id, onDismiss, cover, children }: GrantGateProps): ReactNode {
+export function GrantGate({ id, newIn, onDismiss, cover, children }: GrantGateProps): ReactNode {
   const [open, setOpen] = useState(false);
   const dismiss = useEffectEvent(onDismiss);
+  const focused = useIsFocused();
+  const isOnTop = useEffectEvent(() => focused);
+  const checkAgain = useRef<() => void>(null);
 
   useEffect(() => {
     const inTurn = createQueue();
@@ -40,15 +46,18 @@ export function GrantGate({ id, onDismiss, cover, children }: GrantGateProps): R
     }
 
     async function check(): Promise<void> {
-      const gate = active ? await workspace.lock.gate(id) : null;
+      const subject = active && newIn && !(await workspace.library.entry(id)) ? newIn : id;
+      const gate = active ? await workspace.lock.gate(subject) : null;
       if (!active) return;
       if (!gate || gate.open) return admit(gate?.id ?? null);
       setOpen(false);
+      // A folder under its item's editor must neither displace that prompt nor navigate.
+      if (!isOnTop()) return;
       const wasShown = heldGate !== undefined;
       // A folder that is being locked from inside is left when that ends.
       if (!wasShown && useLock.getState().work) return;
       asking = !wasShown || heldGate === gate.id;
-      const granted = asking ? await askForGrant(id) : null;
+      const granted = asking ? await askForGrant(subject) : null;
       asking = false;
       if (granted) return admit(granted.gateId);
       if (active) dismiss();
@@ -58,7 +67,7 @@ export function GrantGate({ id, onDismiss, cover, children }: GrantGateProps): R
     // Under the app lock nothing can be asked, and this gate is about to be unmounted.
     const recheck = (): void =>
       void inTurn(check).catch((error: unknown) => !hasCode(error, 'lock.appLocked') && reportError(error));
-    recheck();
+    checkAgain.current = recheck;
     const stops = [
       subscribe(
         (event) =>
@@ -72,7 +81,8 @@ export function GrantGate({ id, onDismiss, cover, children }: GrantGateProps): R
       if (asking) dismissPrompt();
       release?.();
     };
-  }, [id]);
+  }, [id, newIn]);
+  useEffect(() => checkAgain.current?.(), [id, newIn, focused]);
 
   return open ? children : cover;
 }

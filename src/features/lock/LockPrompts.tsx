@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Dialog, Label, Layer, LockDrawing, ProgressBar, Sheetlet } from '@/components/ui';
 import { workspace } from '@/device/connection';
 import { useLock } from '@/stores/lock';
-import { dismissPrompt } from './grants';
+import { dismissPrompt, submitGrant } from './grants';
 import { PasswordForm } from './PasswordForm';
 import { UnlockForm } from './UnlockForm';
 
@@ -35,11 +35,7 @@ function Prompt(): ReactNode {
           {t('lock.fromOtherDevice')}
         </Label>
       )}
-      <UnlockForm
-        onSubmit={async (credential) =>
-          prompt.answer({ gateId: await workspace.lock.grant(prompt.id, credential), credential })
-        }
-      />
+      <UnlockForm onSubmit={(credential) => submitGrant(prompt, credential)} />
     </Dialog>
   );
 }

@@ -4,7 +4,7 @@ import type { Credential } from '@/core/lock/types';
 import { workspace } from '@/device/connection';
 import { i18n } from '@/i18n';
 import { followJob } from '@/hooks/useJob';
-import { useLock } from '@/stores/lock';
+import { useLock, type LockPrompt } from '@/stores/lock';
 
 type Granted = { gateId: string; credential: Credential };
 
@@ -40,6 +40,16 @@ export function askForGrant(id: string): Promise<Granted | null> {
   return new Promise((resolve) =>
     useLock.setState({ prompt: { type: 'grant', id, answer: answering(resolve) } }),
   );
+}
+
+/** Checking a password takes a moment. A prompt that was closed meanwhile must leave nothing open. */
+export async function submitGrant(
+  prompt: LockPrompt & { type: 'grant' },
+  credential: Credential,
+): Promise<void> {
+  const gateId = await workspace.lock.grant(prompt.id, credential);
+  if (useLock.getState().prompt === prompt) prompt.answer({ gateId, credential });
+  else holdGrant(gateId)();
 }
 
 function askForNewPassword(): Promise<boolean> {
