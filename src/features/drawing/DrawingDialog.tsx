@@ -7,7 +7,7 @@ import { Backdrop, Button, IconButton, Label, Layer } from '@/components/ui';
 import { confirm } from '@/components/ui/feedback';
 import { blankDrawing, type Drawing } from '@/core/drawing';
 import { DrawingPad } from './DrawingPad';
-import { HistoryButtons } from './HistoryButtons';
+import { HistoryButtons } from '../editor/HistoryButtons';
 import { useKeepOnLeaving } from './useKeepOnLeaving';
 import { useHistory } from '@/hooks/useHistory';
 

@@ -8,8 +8,8 @@ import { isEdited, totalLength, unedited, type Edits } from '@/core/audio/edits'
 import { safeFileName } from '@/core/media/names';
 import { workspace } from '@/device/connection';
 import { shareUrl } from '@/device/share';
-import { HistoryButtons } from '../drawing/HistoryButtons';
-import { usePayloadHistory } from '../drawing/usePayloadHistory';
+import { HistoryButtons } from '../editor/HistoryButtons';
+import { usePayloadHistory } from '../editor/usePayloadHistory';
 import { EditorScreen } from '../editor/EditorScreen';
 import type { ItemEditor } from '../editor/types';
 import { EditTools } from './EditTools';

@@ -6,8 +6,8 @@ import type { Breathe } from '@/core/sketches/raster';
 import { shareBytes } from '@/device/share';
 import { EXPORT_CANVAS } from '@/theme';
 import { DrawingPad } from '../drawing/DrawingPad';
-import { HistoryButtons } from '../drawing/HistoryButtons';
-import { usePayloadHistory } from '../drawing/usePayloadHistory';
+import { HistoryButtons } from '../editor/HistoryButtons';
+import { usePayloadHistory } from '../editor/usePayloadHistory';
 import { EditorScreen } from '../editor/EditorScreen';
 import type { ItemEditor } from '../editor/types';
 

@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui';
 import type { Position } from '@/core/tables/address';
 import { isError } from '@/core/tables/values';
 import { useTheme } from '@/theme';
-import { HistoryButtons } from '../drawing/HistoryButtons';
+import { HistoryButtons } from '../editor/HistoryButtons';
 import { EditorScreen } from '../editor/EditorScreen';
 import type { ItemEditor } from '../editor/types';
 import { CellField } from './CellField';

@@ -6,7 +6,7 @@ import { createNotation, type Notation } from '@/core/tables/notation';
 import { followCells, type Sheet } from '@/core/tables/sheet';
 import { MAX_INPUT_LENGTH, withInput, type Table } from '@/core/tables/table';
 import { useFormat } from '@/i18n/useFormat';
-import { usePayloadHistory } from '../drawing/usePayloadHistory';
+import { usePayloadHistory } from '../editor/usePayloadHistory';
 import type { History } from '@/hooks/useHistory';
 import type { ItemEditor } from '../editor/types';
 

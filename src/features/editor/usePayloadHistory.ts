@@ -1,5 +1,5 @@
 import type { Kind, PayloadOf } from '@/core/kinds';
-import type { ItemEditor } from '../editor/types';
+import type { ItemEditor } from './types';
 import { useHistory, type History } from '@/hooks/useHistory';
 
 /** Content that arrives by sync starts a new history: undoing past it would discard it unseen. */
