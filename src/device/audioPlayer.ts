@@ -1,6 +1,7 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer } from 'expo-audio';
 import { AppError } from '@/core/errors';
 import type { OpenPlayer } from './audio.types';
+import { prepareToPlay } from './audioSession';
 
 export const openPlayer: OpenPlayer = (url, { onPosition, onStopped, onError }) => {
   const player = createAudioPlayer(url, { updateInterval: 50 });
@@ -18,8 +19,7 @@ export const openPlayer: OpenPlayer = (url, { onPosition, onStopped, onError }) 
     async play(fromMs) {
       wanted = true;
       sounding = false;
-      // Recording leaves iOS in a category that plays nothing.
-      await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+      await prepareToPlay();
       if (wanted) await player.seekTo(fromMs / 1000, 0, 0);
       if (wanted) player.play();
     },

@@ -2,11 +2,15 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { createScheduler } from '@/platform/shared/scheduler';
 import type { PickedFile, Refusal, VisualKind } from './pickers.types';
+import { inFront } from './systemScreens';
 
 export type { PickedFile, Refusal, VisualKind };
 
 export const hasCamera: boolean = true;
+
+const { breathe } = createScheduler((resume) => setTimeout(resume, 0));
 
 /** Both pickers hand over a copy in the app's cache. */
 function fromCopy(uri: string, name?: string | null): PickedFile {
@@ -16,6 +20,8 @@ function fromCopy(uri: string, name?: string | null): PickedFile {
     size: file.size,
     uri,
     async read(offset, length) {
+      // Files are read and written synchronously, so a long import would show no progress and take no Cancel.
+      await breathe();
       const handle = file.open(FileMode.ReadOnly);
       try {
         handle.offset = offset;
@@ -47,7 +53,7 @@ function filesOf({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
 
 /** Empty when the user picks nothing. */
 export async function pickFiles(options: { mime?: string; multiple?: boolean } = {}): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({ type: options.mime, multiple: options.multiple });
+  const { assets } = await inFront(getDocumentAsync({ type: options.mime, multiple: options.multiple }));
   return (assets ?? []).map((asset) => fromCopy(asset.uri, asset.name));
 }
 
@@ -56,13 +62,15 @@ export async function pickFromPhotos(kind: VisualKind, multiple: boolean): Promi
   if (Platform.OS === 'ios' && !(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted)
     return 'photos';
   return filesOf(
-    await ImagePicker.launchImageLibraryAsync({ ...untouched(kind), allowsMultipleSelection: multiple }),
+    await inFront(
+      ImagePicker.launchImageLibraryAsync({ ...untouched(kind), allowsMultipleSelection: multiple }),
+    ),
   );
 }
 
 export async function pickFromCamera(kind: VisualKind): Promise<PickedFile[] | Refusal> {
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'camera';
-  return filesOf(await ImagePicker.launchCameraAsync(untouched(kind)));
+  return filesOf(await inFront(ImagePicker.launchCameraAsync(untouched(kind))));
 }
 
 /** Reports files that are dragged onto a desktop window, until stopped. Phones have no such gesture. */

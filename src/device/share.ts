@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { extensionOf } from '@/core/files/names';
 import { safeFileName } from '@/core/media/names';
 import { workspace } from './connection';
+import { inFront } from './systemScreens';
 
 export interface SharedAs {
   name: string;
@@ -21,7 +22,7 @@ async function shareCopy({ name, mime }: SharedAs, write: (copy: File) => Promis
   try {
     const copy = new File(folder, safeFileName(name, extensionOf(name)));
     await write(copy);
-    await shareAsync(copy.uri, { mimeType: mime });
+    await inFront(shareAsync(copy.uri, { mimeType: mime }));
   } finally {
     if (Platform.OS === 'ios') folder.delete();
   }

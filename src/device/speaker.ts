@@ -1,12 +1,12 @@
-import { setAudioModeAsync } from 'expo-audio';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 import type { OpenSpeaker } from './audio.types';
+import { prepareToPlay } from './audioSession';
 
 /** expo-audio plays only files, which can neither change while they play nor loop without a gap. */
 export const openSpeaker: OpenSpeaker = async (sampleRate, onBlockEnded) => {
   // iOS has one audio session, and expo-audio is in charge of it.
   AudioManager.disableSessionManagement();
-  await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+  await prepareToPlay();
   const context = new AudioContext({ sampleRate });
   const queue = context.createBufferQueueSource();
   queue.onBufferEnded = onBlockEnded;

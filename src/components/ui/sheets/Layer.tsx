@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useIsSystemInFront } from '@/device/systemScreens';
 import { useFormat } from '@/i18n/useFormat';
 import { Toast } from '../feedback/Toast';
 import { webProps } from '../primitives/webProps';
@@ -21,6 +22,22 @@ function useFocusReturn(): void {
     Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null,
   );
   useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+}
+
+/** iOS presents one Modal at a time, and a password prompt must be able to open over a sheet. */
+function WindowOverlay({ children }: { children: ReactNode }): ReactNode {
+  const aside = useIsSystemInFront();
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!aside}>
+      <View
+        collapsable={false}
+        pointerEvents={aside ? 'none' : 'auto'}
+        style={[StyleSheet.absoluteFill, { opacity: aside ? 0 : 1 }]}
+      >
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
 }
 
 /** Covers the window while mounted, and keeps the focus. Escape, Android's back and a press outside close it. */
@@ -52,9 +69,7 @@ export function Layer({ label, dim = true, onClose, children }: LayerProps): Rea
     </GestureHandlerRootView>
   );
 
-  // iOS presents one Modal at a time, and a password prompt must be able to open over a sheet.
-  if (Platform.OS === 'ios')
-    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>;
+  if (Platform.OS === 'ios') return <WindowOverlay>{content}</WindowOverlay>;
   return (
     <Modal
       transparent
