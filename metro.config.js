@@ -14,4 +14,8 @@ if (process.env.METRO_WORKERS) config.maxWorkers = Number(process.env.METRO_WORK
 // NativeWind puts this path into the cache's key. By name, the cache serves every checkout and install.
 config.transformerPath = '@expo/metro-config/build/transform-worker/transform-worker';
 
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16, disableTypeScriptGeneration: true });
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

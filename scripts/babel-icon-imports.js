@@ -20,10 +20,16 @@ module.exports = ({ types }) => ({
       if (declaration.node.source.value !== PACKAGE) return;
       const imports = declaration.node.specifiers.map((specifier) => {
         const icon = ICON_MODULES.get(specifier.imported?.name);
-        if (!icon) throw declaration.buildCodeFrameError(`${specifier.local.name} is not an icon of ${PACKAGE}`);
-        return types.importDeclaration([types.importDefaultSpecifier(specifier.local)], types.stringLiteral(icon));
+        if (!icon)
+          throw declaration.buildCodeFrameError(`${specifier.local.name} is not an icon of ${PACKAGE}`);
+        return types.importDeclaration(
+          [types.importDefaultSpecifier(specifier.local)],
+          types.stringLiteral(icon),
+        );
       });
-      declaration.replaceWithMultiple(imports).forEach((added) => declaration.scope.registerDeclaration(added));
+      declaration
+        .replaceWithMultiple(imports)
+        .forEach((added) => declaration.scope.registerDeclaration(added));
     },
   },
 });

@@ -9,5 +9,6 @@ await generate();
 node(EXPO_CLI, 'export', '--platform', 'ios', '--platform', 'android', '--output-dir', OUTPUT);
 const { fileMetadata } = JSON.parse(fs.readFileSync(fromRoot(OUTPUT, 'metadata.json'), 'utf8'));
 for (const platform of ['ios', 'android']) {
-  if (!fileMetadata[platform].bundle.endsWith('.hbc')) throw new Error(`The ${platform} bundle is not Hermes bytecode`);
+  if (!fileMetadata[platform].bundle.endsWith('.hbc'))
+    throw new Error(`The ${platform} bundle is not Hermes bytecode`);
 }

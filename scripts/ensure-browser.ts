@@ -4,7 +4,8 @@ import fs from 'node:fs';
 import { chromium } from '@playwright/test';
 import { findBrowser } from '../desktop/browser';
 
-const run = (program: string, ...args: string[]): unknown => execFileSync(program, args, { stdio: 'inherit' });
+const run = (program: string, ...args: string[]): unknown =>
+  execFileSync(program, args, { stdio: 'inherit' });
 
 if (!findBrowser() && !fs.existsSync(chromium.executablePath())) {
   if (process.getuid?.() === 0 && fs.existsSync('/etc/debian_version')) {

@@ -14,7 +14,14 @@ if (process.env.npm_lifecycle_event === 'postpack') {
   install();
   await buildDesktop();
   fs.copyFileSync(MANIFEST, ORIGINAL);
-  const { name, version, description, bin, files, engines, dependencies } = JSON.parse(fs.readFileSync(MANIFEST, 'utf8'));
-  const native = Object.fromEntries(NATIVE_PACKAGES.map((dependency) => [dependency, dependencies[dependency]]));
-  fs.writeFileSync(MANIFEST, JSON.stringify({ name, version, description, bin, files, engines, dependencies: native }, null, 2));
+  const { name, version, description, bin, files, engines, dependencies } = JSON.parse(
+    fs.readFileSync(MANIFEST, 'utf8'),
+  );
+  const native = Object.fromEntries(
+    NATIVE_PACKAGES.map((dependency) => [dependency, dependencies[dependency]]),
+  );
+  fs.writeFileSync(
+    MANIFEST,
+    JSON.stringify({ name, version, description, bin, files, engines, dependencies: native }, null, 2),
+  );
 }

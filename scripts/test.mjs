@@ -2,7 +2,16 @@
 import { install } from './lib/install.mjs';
 import { tryNpm } from './lib/run.mjs';
 
-const CHECKS = ['format:check', 'lint', 'types', 'knip', 'test:core', 'test:phone', 'test:e2e', 'test:bundles'];
+const CHECKS = [
+  'format:check',
+  'lint',
+  'types',
+  'knip',
+  'test:core',
+  'test:phone',
+  'test:e2e',
+  'test:bundles',
+];
 
 install();
 const results = CHECKS.map((check) => {
@@ -10,5 +19,6 @@ const results = CHECKS.map((check) => {
   const passed = tryNpm(['run', check]);
   return { check, passed, seconds: Math.round((Date.now() - start) / 1000) };
 });
-for (const { check, passed, seconds } of results) console.log(`${passed ? 'passed' : 'FAILED'}  npm run ${check} (${seconds} s)`);
+for (const { check, passed, seconds } of results)
+  console.log(`${passed ? 'passed' : 'FAILED'}  npm run ${check} (${seconds} s)`);
 if (results.some(({ passed }) => !passed)) process.exit(1);

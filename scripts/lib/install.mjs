@@ -19,5 +19,13 @@ function isInstalled() {
 export function install() {
   if (isInstalled()) return;
   // The flags undo what an outer `npm install --global` or `npm pack --dry-run` passes down.
-  npm('ci', '--include=dev', '--global=false', '--dry-run=false', `--prefix=${fromRoot()}`, '--no-audit', '--no-fund');
+  npm(
+    'ci',
+    '--include=dev',
+    '--global=false',
+    '--dry-run=false',
+    `--prefix=${fromRoot()}`,
+    '--no-audit',
+    '--no-fund',
+  );
 }

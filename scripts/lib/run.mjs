@@ -17,7 +17,11 @@ export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
  * @returns {boolean}
  */
 function tryRun(program, args) {
-  const { status, error } = spawnSync(program, args, { cwd: root, stdio: 'inherit', env: { ...process.env, ...EXPO_ENV } });
+  const { status, error } = spawnSync(program, args, {
+    cwd: root,
+    stdio: 'inherit',
+    env: { ...process.env, ...EXPO_ENV },
+  });
   if (error) throw error;
   return status === 0;
 }

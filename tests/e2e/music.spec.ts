@@ -19,7 +19,9 @@ test('@phone a sequence is made, exported, and intact after a kill', async ({ ap
   await step(app, 'Rimshot, step 13').press('Space');
   const beat = await exportWav(page);
   expect(beat.name).toBe('Night bus.wav');
-  expect(onsets(beat.samples).map((frame) => Math.round((frame / beat.sampleRate) * 1000))).toEqual([0, 1500]);
+  expect(onsets(beat.samples).map((frame) => Math.round((frame / beat.sampleRate) * 1000))).toEqual([
+    0, 1500,
+  ]);
 
   await button(page, 'Add chord').click();
   await button(page, 'Add chord').click();
@@ -30,7 +32,9 @@ test('@phone a sequence is made, exported, and intact after a kill', async ({ ap
   await choose('D');
   await button(page, 'Close').click();
   const { samples, sampleRate } = await exportWav(page);
-  const [minorThird, majorThird] = [261.63, 277.18].map((hertz) => amplitudeAt(samples.subarray(0, sampleRate), hertz, sampleRate));
+  const [minorThird, majorThird] = [261.63, 277.18].map((hertz) =>
+    amplitudeAt(samples.subarray(0, sampleRate), hertz, sampleRate),
+  );
   expect(minorThird).toBeGreaterThan(10 * majorThird);
 
   await expect.poll(() => app.workspace.library.search({ text: 'Am7', limit: 5 })).toHaveLength(1);
@@ -43,7 +47,9 @@ test('@phone a sequence is made, exported, and intact after a kill', async ({ ap
   await expect(step(app, 'Rimshot, step 13')).toBeChecked();
 });
 
-test('playback joins its blocks on the frame, plays an edit, and ends when the loop is off', async ({ app }) => {
+test('playback joins its blocks on the frame, plays an edit, and ends when the loop is off', async ({
+  app,
+}) => {
   const { page } = app;
   await page.evaluate(`{
     window.blocks = [];
@@ -79,6 +85,8 @@ test('playback joins its blocks on the frame, plays an edit, and ends when the l
 test('the step grid runs left to right in a right-to-left language', async ({ launch }) => {
   const app = await launch({ settings: { language: 'ar' }, path: null });
   await app.open(`/item/sequence/${await app.workspace.items.newId()}?in=root`);
-  const [first, second] = await Promise.all([0, 1].map((index) => app.page.getByRole('checkbox').nth(index).boundingBox()));
+  const [first, second] = await Promise.all(
+    [0, 1].map((index) => app.page.getByRole('checkbox').nth(index).boundingBox()),
+  );
   expect(second.x).toBeGreaterThan(first.x);
 });

@@ -208,8 +208,10 @@ test('a new theme and typeface reach the note without moving the caret', async (
   const faces = () => body.evaluate(() => [...document.fonts].length);
   await startNote(app);
   await page.keyboard.type('tide');
-  await page.keyboard.press('Home');
   await expect.poll(faces).toBe(3);
+  // The editor puts back a caret that moves in the very instant of typing.
+  await expect.poll(() => storedNote(app)).toBeTruthy();
+  await page.keyboard.press('Home');
   const before = await look();
 
   // Kalam has no italic.

@@ -4,7 +4,13 @@ import { button } from '../e2e/support/audio';
 import type { Tour } from '../gallery/tour';
 import { withHits } from '../support/audio';
 
-const GROOVE = { kick: [0, 6, 8, 11], snare: [4, 12], clap: [12], closedHat: [0, 2, 4, 6, 8, 10, 12], openHat: [14] };
+const GROOVE = {
+  kick: [0, 6, 8, 11],
+  snare: [4, 12],
+  clap: [12],
+  closedHat: [0, 2, 4, 6, 8, 10, 12],
+  openHat: [14],
+};
 
 export const tour: Tour = {
   options: { path: null },

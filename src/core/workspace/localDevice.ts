@@ -61,10 +61,7 @@ export class LocalDevice implements Device {
   }
 
   inBackground(work: () => Promise<unknown>): void {
-    this.underWay.add(work()).catch((error: unknown) => {
-      const { code, details } = toAppError(error);
-      this.emit({ type: 'trouble', code, details });
-    });
+    this.underWay.add(work()).catch((error: unknown) => this.report(error));
   }
 
   /** Finishes what the last run left. */
@@ -81,14 +78,24 @@ export class LocalDevice implements Device {
     return this.recoverInTurn(async () => {
       const window = keyHolder ?? new AppWindow(this, false);
       for (const { id } of database.all<{ id: string }>('SELECT id FROM uploads')) {
-        const row = database.get<UploadRow>('SELECT * FROM uploads WHERE id = ?', [id]);
-        const upload = row && !this.activeUploads.has(id) && (await stageInterrupted(window, row));
-        if (!upload) continue;
-        await this.recover?.(window, upload).finally(upload.reader.close);
-        await unstage(window, id);
+        // One that fails stays for the next launch, and does not hold up the rest.
+        await this.recoverUpload(window, id).catch((error: unknown) => this.report(error));
       }
       if (!keyHolder) await window.close();
     });
+  }
+
+  private async recoverUpload(window: AppWindow, id: string): Promise<void> {
+    const row = this.ports.database.get<UploadRow>('SELECT * FROM uploads WHERE id = ?', [id]);
+    const upload = row && !this.activeUploads.has(id) && (await stageInterrupted(window, row));
+    if (!upload) return;
+    await this.recover?.(window, upload).finally(upload.reader.close);
+    await unstage(window, id);
+  }
+
+  private report(error: unknown): void {
+    const { code, details } = toAppError(error);
+    this.emit({ type: 'trouble', code, details });
   }
 
   /** Call before anything can begin an upload. */

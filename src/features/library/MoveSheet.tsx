@@ -92,10 +92,7 @@ export function MoveSheet({ area, entries, onMoved, onClose }: MoveSheetProps): 
           />
         </>
       ) : (
-        <>
-          <ProgressBar label={t('common.move')} value={job.progress} />
-          <Button variant="secondary" label={t('common.cancel')} onPress={job.cancel} />
-        </>
+        <ProgressBar label={t('common.move')} value={job.progress} />
       )}
       {naming && <NewFolderDialog area={area} parentId={null} onClose={() => setNaming(false)} />}
     </Sheet>

@@ -20,15 +20,30 @@ export function Sequencer({ sequence, onChange }: SequencerProps): ReactNode {
   const { t } = useTranslation();
   const transport = useTransport(sequence);
   const { step } = transport;
-  const toggle = useCallback((drum: Drum, index: number) => onChange((current) => toggleStep(current, drum, index)), [onChange]);
+  const toggle = useCallback(
+    (drum: Drum, index: number) => onChange((current) => toggleStep(current, drum, index)),
+    [onChange],
+  );
 
   return (
     <>
       <View className={`${COLUMN} pb-3`}>
-        <TransportBar transport={transport} bpm={sequence.bpm} onBpm={(bpm) => onChange((current) => ({ ...current, bpm }))} />
+        <TransportBar
+          transport={transport}
+          bpm={sequence.bpm}
+          onBpm={(bpm) => onChange((current) => ({ ...current, bpm }))}
+        />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" className="border-t border-hairline" contentContainerClassName={`${COLUMN} gap-3 pb-8 pt-2`}>
-        <Progression sequence={sequence} heardIndex={step === null ? undefined : chordAt(sequence, step)?.index} onChange={onChange} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className="border-t border-hairline"
+        contentContainerClassName={`${COLUMN} gap-3 pb-8 pt-2`}
+      >
+        <Progression
+          sequence={sequence}
+          heardIndex={step === null ? undefined : chordAt(sequence, step)?.index}
+          onChange={onChange}
+        />
         <SectionHeading>{t('music.drums')}</SectionHeading>
         <StepGrid tracks={sequence.tracks} heardStep={step} onToggle={toggle} />
       </ScrollView>

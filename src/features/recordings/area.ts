@@ -9,7 +9,13 @@ import { RecordingPreview } from './RecordingPreview';
 function useCreateActions(folderId: string | null): CreateAction[] {
   const { t } = useTranslation();
   const format = useFormat();
-  return [{ label: t('recordings.new'), icon: Mic, run: () => startTake(format.dateTime(Date.now()), { folderId }) }];
+  return [
+    {
+      label: t('recordings.new'),
+      icon: Mic,
+      run: () => startTake(format.dateTime(Date.now()), { folderId }),
+    },
+  ];
 }
 
 export const recordingsArea: AreaUi = {

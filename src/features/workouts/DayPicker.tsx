@@ -7,16 +7,15 @@ import { dayOf, noonOf } from '@/core/workouts/days';
 import { useFormat } from '@/i18n/useFormat';
 import { useTheme } from '@/theme';
 
-/** The system's own calendar. */
-export function DayPicker({
-  label,
-  value,
-  onChange,
-}: {
-  label: string;
+export interface DayProps {
   value: string;
+  /** iOS would open its calendar underneath a dialog, so there it shows wheels in place. */
+  inDialog?: boolean;
   onChange(day: string): void;
-}): ReactNode {
+}
+
+/** The system's own calendar. */
+export function DayPicker({ label, value, inDialog, onChange }: DayProps & { label: string }): ReactNode {
   const { colors, scheme } = useTheme();
   const format = useFormat();
   const picker = {
@@ -27,7 +26,7 @@ export function DayPicker({
     return (
       <DateTimePicker
         {...picker}
-        display="compact"
+        display={inDialog ? 'spinner' : 'compact'}
         accessibilityLabel={label}
         locale={format.locale}
         themeVariant={scheme}

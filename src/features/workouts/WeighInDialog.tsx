@@ -57,7 +57,7 @@ export function WeighInDialog({
               {t('workouts.weightRequired')}
             </Label>
           )}
-          <DayField value={date} onChange={setDate} />
+          <DayField inDialog value={date} onChange={setDate} />
         </>
       )}
     </FormDialog>

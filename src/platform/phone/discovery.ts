@@ -23,7 +23,9 @@ export function createDiscovery(): Pick<Network, 'advertise' | 'browse'> {
         const hosts = addresses.filter(TcpSocket.isIPv4);
         if (hosts.length > 0) onFound({ name, port, txt }, hosts);
       });
-      events.on('error', (error) => onError(REFUSED.test(error.message) ? new AppError('sync.localNetwork') : error));
+      events.on('error', (error) =>
+        onError(REFUSED.test(error.message) ? new AppError('sync.localNetwork') : error),
+      );
       // The phone runs one scan, which every listener shares; scanning again reports all services afresh.
       browsers.add(events);
       zeroconf.scan(SERVICE_TYPE, 'tcp', 'local.', BACKEND);

@@ -29,7 +29,9 @@ export function createFiles(folder: Directory): Files {
     },
     async list(path) {
       const listed = new Directory(folder, ...pathSegments(path));
-      return (listed.exists ? listed.list() : []).filter((entry) => entry instanceof File).map(({ name }) => name);
+      return (listed.exists ? listed.list() : [])
+        .filter((entry) => entry instanceof File)
+        .map(({ name }) => name);
     },
     // On Android, `Paths.availableDiskSpace` also counts blocks that only the system may use.
     freeBytes: getFreeDiskStorageAsync,

@@ -12,7 +12,10 @@ function bind(port: number, onSocket: (socket: Socket) => void): Promise<{ port:
     server.on('error', (error) => reject(new Error(String(error))));
     server.listen({ port, host: NO_ADDRESS, reuseAddress: true }, () =>
       // Closing a server twice throws on Android, and the library closes it by itself on an error.
-      resolve({ port: server.address()?.port ?? port, stop: () => void (server.listening && server.close()) }),
+      resolve({
+        port: server.address()?.port ?? port,
+        stop: () => void (server.listening && server.close()),
+      }),
     );
   });
 }
@@ -22,7 +25,9 @@ function dial({ host, port }: Address, timeoutMs: number): Promise<Socket> {
   return new Promise((resolve, reject) => {
     // iOS rounds the limit down to whole seconds.
     const connectTimeout = Math.ceil(timeoutMs / 1000) * 1000;
-    const socket = TcpSocket.createConnection({ host, port, connectTimeout }, () => resolve(wrapSocket(socket)));
+    const socket = TcpSocket.createConnection({ host, port, connectTimeout }, () =>
+      resolve(wrapSocket(socket)),
+    );
     socket.on('error', (error) => reject(new Error(String(error))));
     socket.on('close', () => reject(new Error('The connection was refused')));
   });

@@ -14,7 +14,15 @@ declare module 'react-native-zeroconf' {
     on(event: 'error', listener: (error: Error) => void): this;
     scan(type: string, protocol: string, domain: string, backend: Backend): void;
     stop(backend: Backend): void;
-    publishService(type: string, protocol: string, domain: string, name: string, port: number, txt: Record<string, string>, backend: Backend): void;
+    publishService(
+      type: string,
+      protocol: string,
+      domain: string,
+      name: string,
+      port: number,
+      txt: Record<string, string>,
+      backend: Backend,
+    ): void;
     unpublishService(name: string, backend: Backend): void;
     removeDeviceListeners(): void;
   }

@@ -7,7 +7,11 @@ export const button = (page: Page, name: string | RegExp) => page.getByRole('but
 /** Waits until the take itself is this long, however slowly the machine runs. */
 export async function recorded(page: Page, seconds: number) {
   const clock = await page.getByRole('timer').elementHandle();
-  await page.waitForFunction(([timer, least]) => Number(timer.textContent.split(':')[1]) >= least, [clock, seconds], { timeout: 60_000 });
+  await page.waitForFunction(
+    ([timer, least]) => Number(timer.textContent.split(':')[1]) >= least,
+    [clock, seconds],
+    { timeout: 60_000 },
+  );
 }
 
 export async function exportWav(page: Page) {
