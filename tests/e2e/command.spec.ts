@@ -6,6 +6,7 @@ import { createInterface } from 'node:readline';
 import { chromium } from '@playwright/test';
 import Sqlite from 'better-sqlite3';
 import { version } from '../../package.json';
+import { filesHolding } from '../support/library';
 import { expect, test } from './harness';
 import { browserOptions } from './support/browser';
 import { CLI, connectWindow } from './support/desktop';
@@ -113,11 +114,10 @@ test('the real window saves as it closes, leaves nothing typed in its profile, a
   }
 
   await expect.poll(() => fs.readdirSync(path.join(dataDir, 'window'))).not.toContain('SingletonLock');
-  const files = fs
-    .readdirSync(dataDir, { recursive: true, encoding: 'utf8' })
-    .filter((file) => fs.lstatSync(path.join(dataDir, file)).isFile());
   for (const typed of ['quincebody', 'quincetitle']) {
-    const holds = (bytes: Buffer) => bytes.includes(typed) || bytes.includes(typed, 0, 'utf16le');
-    expect(files.filter((file) => holds(fs.readFileSync(path.join(dataDir, file))))).toEqual(['library.db']);
+    // The browser's last temporary files may vanish during a scan.
+    await expect(() => expect(filesHolding(dataDir, typed)).toEqual(['library.db'])).toPass({
+      timeout: 15_000,
+    });
   }
 });

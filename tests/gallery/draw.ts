@@ -14,6 +14,7 @@ const USAGE = `npm run gallery -- [TOPIC[/SCENE]...] [--theme light,dark] [--siz
 const LAYOUTS = {
   phone: { ...SIZES.phone, device: 'phone', columns: 5, width: 390 },
   tablet: { viewport: { width: 820, height: 1180 }, device: 'phone', columns: 5, width: 410 },
+  landscape: { viewport: { width: 1180, height: 820 }, device: 'phone', columns: 3, width: 760 },
   desktop: { ...SIZES.desktop, device: 'desktop', columns: 3, width: 760 },
 } as const;
 type Size = keyof typeof LAYOUTS;
@@ -55,6 +56,8 @@ async function drawTour(browser: Browser, topic: string, tour: Tour, size: Size)
     await app.page.setViewportSize(layout.viewport);
     await tour.play(app, async (scene) => {
       if (!isWanted(topic, scene)) return;
+      // A sheet rises by script, which no page event announces.
+      await app.page.waitForTimeout(600);
       const pictures: string[] = [];
       for (const language of languages) {
         for (const theme of themes) {
