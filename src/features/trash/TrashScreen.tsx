@@ -1,6 +1,7 @@
 import { ArchiveRestore, CircleCheck, Trash2 } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Blank, Button, Label, Screen, useIsWide, type MenuEntry } from '@/components/ui';
 import { confirm, reportError, toast } from '@/components/ui/feedback';
 import { TRASH_DAYS, type Entry } from '@/core/library/types';
@@ -68,24 +69,18 @@ export function TrashScreen(): ReactNode {
   ]);
 
   return (
-    <Screen
-      title={t('common.trash')}
-      back={!isWide && goHome}
-      actions={
-        hasRows && (
+    <Screen title={t('common.trash')} back={!isWide && goHome}>
+      {hasRows && (
+        <View className="flex-row items-center gap-3 pb-2 pe-[18px] ps-6">
+          <Label variant="small" tone="soft" className="flex-1">
+            {hint}
+          </Label>
           <Button
             variant="danger"
-            className="me-1.5"
             label={t('library.emptyTrash')}
             onPress={() => emptyTrash().catch(reportError)}
           />
-        )
-      }
-    >
-      {hasRows && (
-        <Label variant="small" tone="soft" className="px-6 pb-2">
-          {hint}
-        </Label>
+        </View>
       )}
       <LoadFailure error={list.error} className="px-[18px] py-1.5" onRetry={list.retry} />
       <CardList
