@@ -22,7 +22,14 @@ const BOUNDARIES = {
   'src/device': ['src/core', 'src/platform/shared', 'src/platform/phone', 'src/theme', 'src/i18n'],
   'src/i18n': ['src/core', 'src/device', 'src/stores'],
   'src/stores': ['src/core', 'src/device', 'src/i18n', 'src/theme'],
-  'src/hooks': ['src/core', 'src/device', 'src/i18n', 'src/stores', 'src/theme'],
+  'src/hooks': [
+    'src/components/ui/feedback',
+    'src/core',
+    'src/device',
+    'src/i18n',
+    'src/stores',
+    'src/theme',
+  ],
   'src/components': ['src/core', 'src/device', 'src/hooks', 'src/i18n', 'src/stores', 'src/theme'],
   'src/features': [
     'src/components',

@@ -5,4 +5,4 @@ install();
 await buildDesktop();
 // npm starts scripts in the project's root, but a relative --data-dir means the folder it was typed in.
 process.chdir(process.env.INIT_CWD ?? '.');
-await import('../dist/cli.mjs');
+await import(new URL('../dist/cli.mjs', import.meta.url).href);
