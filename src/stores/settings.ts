@@ -10,14 +10,14 @@ export const DEFAULT_SETTINGS: Settings = {
 };
 
 /** Null until they have been read. */
-export const useSettings = create<Settings | null>(() => null);
+export const useDeviceSettings = create<Settings | null>(() => null);
 
 let savesUnderWay = 0;
 
 async function reload(): Promise<void> {
   const stored = await workspace.settings.get();
   // An older answer must not undo a choice that is still on its way.
-  if (savesUnderWay === 0) useSettings.setState(stored);
+  if (savesUnderWay === 0) useDeviceSettings.setState(stored);
 }
 
 /** Reads the settings, and again whenever another window changes them. Returns a function that stops it. */
@@ -30,13 +30,13 @@ export function followSettings(onError: (error: unknown) => void): () => void {
 
 /** Shows the change at once, and takes it back if it cannot be saved. */
 export async function changeSettings(changes: Partial<Settings>): Promise<void> {
-  const before = useSettings.getState();
-  useSettings.setState(changes);
+  const before = useDeviceSettings.getState();
+  useDeviceSettings.setState(changes);
   savesUnderWay++;
   try {
     await workspace.settings.update(changes);
   } catch (error) {
-    useSettings.setState(before);
+    useDeviceSettings.setState(before);
     throw error;
   } finally {
     savesUnderWay--;

@@ -1,7 +1,7 @@
 import { AREAS } from '@/core/kinds/areas';
 import { legible, mix, translucent } from './color';
 import { EXPORT_CANVAS, LUMINOUS_INKS } from './inks';
-import type { ContentColors, Theme, ThemeColors } from './types';
+import type { ContentColors, Theme, SurfaceColors } from './types';
 
 type ChosenColor =
   | 'ground'
@@ -17,7 +17,7 @@ type ChosenColor =
   | 'success';
 
 /** The colours that a theme chooses. Any of the derived ones may be chosen too. */
-type Palette = Pick<ThemeColors, ChosenColor> & Partial<ThemeColors>;
+type Palette = Pick<SurfaceColors, ChosenColor> & Partial<SurfaceColors>;
 
 interface ThemeRecipe extends Omit<Theme, 'colors' | 'content' | 'areas'> {
   palette: Palette;
@@ -31,7 +31,7 @@ const TEXT_CONTRAST = 4.6;
 const GRAPHIC_CONTRAST = 3.1;
 const BLACK = '#000000';
 
-function deriveColors(palette: Palette, isDark: boolean): ThemeColors {
+function deriveColors(palette: Palette, isDark: boolean): SurfaceColors {
   const { card, text, accent, ground, onAccent } = palette;
   return {
     // Shadows do not show in the dark, so what floats there is lighter.
@@ -54,7 +54,7 @@ function deriveColors(palette: Palette, isDark: boolean): ThemeColors {
 }
 
 function deriveContent(
-  colors: ThemeColors,
+  colors: SurfaceColors,
   isDark: boolean,
   { content: chosen = {}, areaSurfaces = [] }: ThemeRecipe,
 ): ContentColors {

@@ -1,3 +1,3 @@
 export { EXPORT_CANVAS } from './inks';
-export { useTheme } from './look';
-export type { Theme, ThemeColors } from './types';
+export { useThemeTokens } from './look';
+export type { Theme, SurfaceColors } from './types';

@@ -20,6 +20,6 @@ export function useLook(): Look {
   return useContext(LookContext);
 }
 
-export function useTheme(): Theme {
+export function useThemeTokens(): Theme {
   return useLook().theme;
 }

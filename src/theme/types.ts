@@ -3,7 +3,7 @@ import type { Area } from '@/core/kinds/areas';
 import type { TypefaceId } from './typefaces/catalogue';
 
 /** Each is also a NativeWind colour in kebab case: `bg-card`, `text-text-soft`, `border-hairline`. */
-export interface ThemeColors {
+export interface SurfaceColors {
   ground: string;
   groundEnd: string;
   card: string;
@@ -110,7 +110,7 @@ export interface CardMaterial {
 
 export interface Theme {
   scheme: 'light' | 'dark';
-  colors: ThemeColors;
+  colors: SurfaceColors;
   content: ContentColors;
   areas: Record<Area, { tint: string; surface: string }>;
   /** Also `rounded-control`, `rounded-card`, `rounded-sheet` and `rounded-chip`. */

@@ -5,7 +5,7 @@ export { SectionHeading } from './layout/Heading';
 export { Screen } from './layout/Screen';
 export { goBack, ScreenHeader } from './layout/ScreenHeader';
 export { useIsWide } from './layout/useIsWide';
-export { Chip } from './pickers/Chip';
+export { Pill } from './pickers/Pill';
 export { ChoiceGroup } from './pickers/ChoiceGroup';
 export { Button } from './primitives/Button';
 export { Field } from './primitives/Field';

@@ -1,7 +1,7 @@
 import type { PDFDocumentProxy, RenderTask } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import type * as Phone from './index';
 import { usePdf } from './usePdf.web';
 
@@ -52,7 +52,7 @@ function CanvasPage({ pdf, page, width, height, onProblem }: CanvasPageProps): R
 
 export const PdfDocument: typeof Phone.PdfDocument = (props) => {
   const opened = usePdf(props);
-  const { colors } = useTheme();
+  const { colors } = useThemeTokens();
   const [room, setRoom] = useState(0);
   const width = Math.min(WIDEST_PAGE, room - 2 * GUTTER);
 

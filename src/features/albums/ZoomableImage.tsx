@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui';
 import { fitInside } from '@/core/albums/pictures';
 import type { Size } from '@/core/drawing/points';
 import { displayIdOf, type StoredFile } from '@/core/files/stored';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { AttachmentImage } from './AttachmentImage';
 
 interface ZoomableImageProps {
@@ -27,7 +27,7 @@ const WHEEL_PIXELS_TO_DOUBLE = 300;
 /** Zooms by pinch, double tap, wheel or button, and pans by dragging. */
 export function ZoomableImage({ itemId, file, label, fallback, onSwipe }: ZoomableImageProps): ReactNode {
   const { t } = useTranslation();
-  const { content, shadows } = useTheme();
+  const { content, shadows } = useThemeTokens();
   const zoom = useRef<ResumableZoomRefType>(null);
   const [room, setRoom] = useState<Size | null>(null);
   const [failed, setFailed] = useState(false);

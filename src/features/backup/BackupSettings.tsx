@@ -13,11 +13,11 @@ import { shareUrl } from '@/device/share';
 import { followJob } from '@/hooks/useJob';
 import { useFormat } from '@/i18n/useFormat';
 
-type Task = 'export' | 'restore';
+type BackupTask = 'export' | 'restore';
 type Outcome = { tone: 'success' | 'danger'; message: string };
 
 interface BackupState {
-  running: { task: Task; progress: number } | null;
+  running: { task: BackupTask; progress: number } | null;
   outcome: Outcome | null;
   cancelled: boolean;
 }

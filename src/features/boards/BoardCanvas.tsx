@@ -5,7 +5,7 @@ import type { BoardElement } from '@/core/boards/schema';
 import { clamp } from '@/core/drawing/points';
 import { PointerArea } from '@/device/pointers';
 import type { WheelTurn } from '@/device/pointers.types';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import type { BoardEdits } from './edits';
 import { ElementFace } from './ElementFace';
 import { cameraAfterKey, elementAfterKey } from './keys';
@@ -23,7 +23,7 @@ interface BoardCanvasProps {
 
 export function BoardCanvas({ itemId, elements, stage, edits, onOpen }: BoardCanvasProps) {
   const { t } = useTranslation();
-  const { shadows } = useTheme();
+  const { shadows } = useThemeTokens();
   const { camera, selected, view, look, select } = stage;
 
   function onWheel({ x, y, deltaX, deltaY, zooming }: WheelTurn) {

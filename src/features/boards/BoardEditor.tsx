@@ -7,7 +7,7 @@ import type { BoardElement, ElementContent } from '@/core/boards/schema';
 import { blankDrawing } from '@/core/drawing';
 import { withList } from '@/core/drawing/order';
 import type { Size } from '@/core/drawing/points';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { pickMedia } from '../albums/pickMedia';
 import { HistoryButtons } from '../editor/HistoryButtons';
 import { usePayloadHistory } from '../editor/usePayloadHistory';
@@ -61,7 +61,7 @@ function Board({ editor, edits, view }: { editor: ItemEditor<'board'>; edits: Bo
 }
 
 export function BoardEditor({ editor }: { editor: ItemEditor<'board'> }) {
-  const { ground } = useTheme().content.board;
+  const { ground } = useThemeTokens().content.board;
   const [view, onLayout] = useSize();
   const history = usePayloadHistory(editor);
   const edits = boardEdits((change) => history.update((board) => withList(board, 'elements', change)));

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Unmirrored } from '@/components/ui/layout/Unmirrored';
 import { showingAll } from '@/core/boards/camera';
 import type { PreviewOf } from '@/core/kinds';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { GlimpseView } from '../drawing/GlimpseView';
 import { useSize } from '../drawing/useSize';
 import { frameOnScreen, frameStyle } from './placement';
@@ -15,7 +15,7 @@ export function BoardPreview({
   item: { id: string };
   preview: PreviewOf<'board'>;
 }) {
-  const { board } = useTheme().content;
+  const { board } = useThemeTokens().content;
   const [size, onLayout] = useSize();
   const camera = size && showingAll(tiles, size);
   return (

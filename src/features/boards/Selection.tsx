@@ -4,14 +4,14 @@ import { Glyph } from '@/components/ui';
 import type { Camera } from '@/core/boards/camera';
 import { handlesOf } from '@/core/boards/gesture';
 import type { Frame } from '@/core/boards/schema';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { frameOnScreen, frameStyle } from './placement';
 
 const KNOB = 28;
 
 /** The outline and handles, which keep their size at any zoom. */
 export function Selection({ frame, camera }: { frame: Frame; camera: Camera }) {
-  const color = useTheme().content.board.handle;
+  const color = useThemeTokens().content.board.handle;
   const { resize, rotate } = handlesOf(frame, camera);
   const knobs = [
     { id: 'resize-handle', at: resize, icon: MoveDiagonal2 },

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Glyph, Sheet, Touchable } from '@/components/ui';
 import { resolvePaint } from '@/core/drawing/paint';
 import { INKS } from '@/core/drawing/schema';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 
 const HUES = [0, 26, 48, 125, 180, 215, 275];
 const LIGHTNESSES = [0.86, 0.68, 0.5, 0.3];
@@ -19,7 +19,7 @@ const FIXED_COLORS = LIGHTNESSES.map((l, row) => [
 ]);
 
 function Dab({ color, icon }: { color: string; icon?: LucideIcon }) {
-  const { canvas } = useTheme().content;
+  const { canvas } = useThemeTokens().content;
   return (
     <View
       className="h-8 w-8 items-center justify-center rounded-full border border-outline"

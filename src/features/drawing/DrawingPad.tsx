@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import type { Drawing } from '@/core/drawing';
 import type { Brush } from '@/core/drawing/hand';
 import { scaleToFit } from '@/core/drawing/points';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { BrushTrays } from './BrushTrays';
 import { DrawingSurface } from './DrawingSurface';
 import { useSize } from './useSize';
 
 /** The whole page, as large as it fits, over its tools. */
 export function DrawingPad({ drawing, onChange }: { drawing: Drawing; onChange(drawing: Drawing): void }) {
-  const { shadows } = useTheme();
+  const { shadows } = useThemeTokens();
   const [brush, setBrush] = useState<Brush>({ tool: 'pen', color: 'ink', width: 6 });
   const [room, onLayout] = useSize();
   return (

@@ -6,7 +6,7 @@ import { floodFill } from '@/core/drawing/fill';
 import { followPointer, IDLE_HAND, strokeFrom, type Brush, type PointerSample } from '@/core/drawing/hand';
 import type { Point, Size } from '@/core/drawing/points';
 import { PointerArea } from '@/device/pointers';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { SettledLayer } from './SettledLayer';
 import { StrokeLayer } from './StrokeLayer';
 import { useSize } from './useSize';
@@ -53,7 +53,7 @@ interface DrawingSurfaceProps extends Brush {
 
 /** Paper to draw on, as wide as its parent. */
 export function DrawingSurface({ drawing, onChange, ...brush }: DrawingSurfaceProps) {
-  const { canvas } = useTheme().content;
+  const { canvas } = useThemeTokens().content;
   const [shown, onLayout] = useSize();
   // On a busy phone two strokes can end between two renders.
   const latest = useRef(drawing);

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Miniature } from '@/core/drawing/miniature';
 import { resolvePaint } from '@/core/drawing/paint';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 
 /** Fills its parent with paper, and centres the drawing on it. */
 export function MiniatureView({ miniature }: { miniature: Miniature }) {
-  const { canvas } = useTheme().content;
+  const { canvas } = useThemeTokens().content;
   return (
     <View className="absolute inset-0" style={{ backgroundColor: canvas.paper }}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${miniature.width} ${miniature.height}`}>

@@ -1,9 +1,9 @@
 import { View, type ViewProps } from 'react-native';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 
 /** A row of controls that floats over a canvas. */
 export function Tray(props: ViewProps) {
-  const { shadows, borderWidth } = useTheme();
+  const { shadows, borderWidth } = useThemeTokens();
   return (
     <View
       {...props}

@@ -15,7 +15,7 @@ import { formatOf, type Format } from '@/core/files/fileType';
 import type { PreviewOf } from '@/core/kinds';
 import type { ItemSummary } from '@/core/library/types';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { AttachmentImage } from '../albums/AttachmentImage';
 
 const ICONS: Record<Format, LucideIcon> = {
@@ -36,7 +36,7 @@ export function FileCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { bytes } = useFormat();
-  const { tint } = useTheme().areas.files;
+  const { tint } = useThemeTokens().areas.files;
   const facts = [preview.extension.toUpperCase(), bytes(preview.size), preview.sealed && t('seal.sealed')];
 
   return (

@@ -8,7 +8,7 @@ import { unplayableError } from '@/core/albums/codec';
 import { TEXT_PREVIEW_BYTES, decodeText } from '@/core/files/text';
 import { workspace } from '@/device/connection';
 import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { AttachmentVideo } from '../albums/AttachmentVideo';
 import { ZoomableImage } from '../albums/ZoomableImage';
 import { exportFile, type OpenFile } from './openFile';
@@ -46,7 +46,7 @@ export function ImagePreview(props: PreviewProps & { onSwipe?(rightwards: boolea
 }
 
 export function VideoPreview({ file }: PreviewProps): ReactNode {
-  const { viewer } = useTheme().content;
+  const { viewer } = useThemeTokens().content;
   const reason = errorMessage(unplayableError(file.video?.codec ?? null));
   return (
     <View className="flex-1" style={{ backgroundColor: viewer.ground }}>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Glyph, Label, Sheetlet, Touchable, TouchName } from '@/components/ui';
 import { AREAS } from '@/core/kinds/areas';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { AREA_ICONS } from '@/components/ui/themed/areaIcons';
 import { useAreaCounts } from '../areas/useAreaCounts';
 import { share } from '../library/columns';
@@ -21,7 +21,7 @@ const STEPS = [
 
 export function AreaGrid({ width }: { width: number }): ReactNode {
   const { t } = useTranslation();
-  const { areas } = useTheme();
+  const { areas } = useThemeTokens();
   const format = useFormat();
   const counts = useAreaCounts();
 

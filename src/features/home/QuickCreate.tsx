@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Glyph, Label, Sheet, Sheetlet, Touchable } from '@/components/ui';
 import type { Area } from '@/core/kinds/areas';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { AREA_ICONS } from '@/components/ui/themed/areaIcons';
 import { AREA_UI } from '../areas/registry';
 import { CreateButton } from '../library/CreateButton';
 import { MAIN_AREAS } from '../navigation/places';
 
 function Choice({ area, onChosen }: { area: Area; onChosen(): void }): ReactNode {
-  const { areas } = useTheme();
+  const { areas } = useThemeTokens();
   const [action] = AREA_UI[area].useCreateActions(null);
   if (!action) return null;
   return (

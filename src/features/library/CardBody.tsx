@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Glyph, Label, TouchName } from '@/components/ui';
 import type { Entry, ItemSummary } from '@/core/library/types';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { AREA_ICONS } from '@/components/ui/themed/areaIcons';
 import { AREA_UI } from '../areas/registry';
 import { useEntryTitle } from './useEntryTitle';
@@ -72,7 +72,7 @@ export const RowBody = memo(function RowBody({
   excerpt,
 }: RowBodyProps): ReactNode {
   const { t } = useTranslation();
-  const { areas } = useTheme();
+  const { areas } = useThemeTokens();
   const titleOf = useEntryTitle();
   const pictured = entry.kind !== 'folder' && AREA_UI[entry.area].layout === 'grid';
   return (

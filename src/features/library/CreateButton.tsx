@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Glyph, IconButton, Label, Touchable, useControlStyle, useIsWide } from '@/components/ui';
 import { tap } from '@/device/haptics';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import type { CreateAction } from '../areas/types';
 
 /** Floats at the end corner. It shows its label where there is room: on a wide window, or over an empty list. */
@@ -14,7 +14,7 @@ export function CreateButton({
   actions: CreateAction[];
   labelled?: boolean;
 }): ReactNode {
-  const { shadows } = useTheme();
+  const { shadows } = useThemeTokens();
   const edge = useControlStyle(true);
   const showLabel = useIsWide() || labelled;
   const [main, ...others] = actions;

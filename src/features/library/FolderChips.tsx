@@ -2,7 +2,7 @@ import { Folder as FolderIcon, FolderPlus, Lock } from 'lucide-react-native';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Chip } from '@/components/ui';
+import { Pill } from '@/components/ui';
 import type { Folder } from '@/core/library/types';
 import { useFormat } from '@/i18n/useFormat';
 import { childrenOf } from './folderRows';
@@ -30,7 +30,7 @@ export function FolderChips({ folders, path, onOpen, onMenu, onCreate }: FolderN
   const parent = path.at(-2);
 
   const chip = (folder: Folder): ReactNode => (
-    <Chip
+    <Pill
       key={folder.id}
       label={labelOf(folder)}
       text={folder.title}
@@ -47,7 +47,7 @@ export function FolderChips({ folders, path, onOpen, onMenu, onCreate }: FolderN
     />
   );
 
-  const newFolder = <Chip label={t('library.newFolder')} icon={FolderPlus} onPress={onCreate} />;
+  const newFolder = <Pill label={t('library.newFolder')} icon={FolderPlus} onPress={onCreate} />;
 
   return (
     <View role="group" aria-label={t('library.folders')} className="pb-1">
@@ -60,7 +60,7 @@ export function FolderChips({ folders, path, onOpen, onMenu, onCreate }: FolderN
         {parent ? (
           chip(parent)
         ) : (
-          <Chip label={t('library.all')} selected={!current} onPress={() => onOpen(null)} />
+          <Pill label={t('library.all')} selected={!current} onPress={() => onOpen(null)} />
         )}
         {childrenOf(folders, parent?.id ?? null).map(chip)}
         {!current && newFolder}

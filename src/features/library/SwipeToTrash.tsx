@@ -8,7 +8,7 @@ import { Glyph } from '@/components/ui';
 import type { Entry } from '@/core/library/types';
 import { tap } from '@/device/haptics';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { trashEntries } from './entryCommands';
 
 const TRASH_DISTANCE = 120;
@@ -24,7 +24,7 @@ export function SwipeToTrash({
   enabled: boolean;
   children: ReactNode;
 }): ReactNode {
-  const { colors, motion } = useTheme();
+  const { colors, motion } = useThemeTokens();
   const direction = useFormat().isRtl ? 1 : -1;
   const distance = useSharedValue(0);
   const duration = motion.shortMs;

@@ -1,7 +1,7 @@
 import { ChevronDown } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChoiceGroup, Label, Sheet } from '@/components/ui';
+import { Pill, ChoiceGroup, Label, Sheet } from '@/components/ui';
 import { pitchName } from '@/core/music/harmony';
 import { MODES, PITCHES, type Key } from '@/core/music/sequence';
 import { useFormat } from '@/i18n/useFormat';
@@ -16,7 +16,7 @@ export function KeyPicker({ value, onChange }: { value: Key; onChange(key: Key):
   const name = t(`music.keyNames.${value.mode}`, { tonic: pitchName(value.tonic, value) + mark });
   return (
     <>
-      <Chip icon={ChevronDown} label={`${t('music.key')}: ${name}`} onPress={() => setOpen(true)} />
+      <Pill icon={ChevronDown} label={`${t('music.key')}: ${name}`} onPress={() => setOpen(true)} />
       <Sheet open={open} title={name} onClose={() => setOpen(false)}>
         <ChoiceGroup
           label={t('music.key')}

@@ -5,13 +5,13 @@ import { Label } from '@/components/ui';
 import { Unmirrored } from '@/components/ui/layout/Unmirrored';
 import type { PreviewOf } from '@/core/kinds';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 
 /** The chords, and one bar of the beat: a step is as tall as the drums on it are many. */
 export function SequencePreview({ preview }: { preview: PreviewOf<'sequence'> }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { played, unplayed } = useTheme().content.waveform;
+  const { played, unplayed } = useThemeTokens().content.waveform;
   return (
     <View className="gap-1.5">
       {preview.chords.length > 0 && (

@@ -6,7 +6,7 @@ import { Unmirrored } from '@/components/ui/layout/Unmirrored';
 import { STEPS_PER_BAR, STEPS_PER_BEAT, type Drum, type Sequence } from '@/core/music/sequence';
 import { tap } from '@/device/haptics';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 
 /** A name and 16 steps of 44 points. Below it, each track folds into two rows of eight. */
 const ONE_ROW_WIDTH = 120 + STEPS_PER_BAR * 44;
@@ -23,7 +23,7 @@ interface StepProps {
 const Step = memo(function Step({ drum, index, on, heard, folded, onToggle }: StepProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { content, radii } = useTheme();
+  const { content, radii } = useThemeTokens();
   const { steps } = content;
   const beat = Math.floor(index / STEPS_PER_BEAT);
   return (

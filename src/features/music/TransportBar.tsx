@@ -2,7 +2,7 @@ import { Check, Play, Repeat, Square } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Chip, NumberField } from '@/components/ui';
+import { Button, Pill, NumberField } from '@/components/ui';
 import { MAX_BPM, MIN_BPM } from '@/core/music/sequence';
 import type { Transport } from './useTransport';
 
@@ -23,7 +23,7 @@ export function TransportBar({ transport, bpm, onBpm }: TransportBarProps): Reac
         label={t(playing ? 'common.stop' : 'common.play')}
         onPress={() => setPlaying(!playing)}
       />
-      <Chip
+      <Pill
         icon={loop ? Check : Repeat}
         label={t('music.loop')}
         selected={loop}

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { reportError } from '@/components/ui/feedback';
 import { FeedbackHost } from '@/components/ui/feedback/FeedbackHost';
 import { followSync } from '@/device/syncLifecycle';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { ImportStatus } from '../files/ImportStatus';
 import { FirstLaunchGate } from '../first-launch/FirstLaunchGate';
 import { AppLockGate } from '../lock/AppLockGate';
@@ -12,7 +12,7 @@ import { Providers } from './Providers';
 import { SafeRegion } from './SafeRegion';
 
 function Screens(): ReactNode {
-  const { colors, motion } = useTheme();
+  const { colors, motion } = useThemeTokens();
   return (
     <Stack
       screenOptions={{

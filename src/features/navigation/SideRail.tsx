@@ -7,7 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Glyph, Label, Touchable, TouchName } from '@/components/ui';
 import { AREAS } from '@/core/kinds/areas';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { AREA_ICONS } from '@/components/ui/themed/areaIcons';
 import { useAreaCounts } from '../areas/useAreaCounts';
 import { libraryPath, switchPlace } from './places';
@@ -54,7 +54,7 @@ function RailLink({ path, label, icon, tint, count, onPress }: RailLinkProps): R
 
 export function SideRail(): ReactNode {
   const { t } = useTranslation();
-  const { areas } = useTheme();
+  const { areas } = useThemeTokens();
   const { isRtl } = useFormat();
   const counts = useAreaCounts();
   return (

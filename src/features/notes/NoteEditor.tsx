@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Label, Notice, Sheetlet, useIsWide } from '@/components/ui';
 import { plainText, type NoteNode } from '@/core/notes/document';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { EditorScreen } from '../editor/EditorScreen';
 import type { ItemEditor } from '../editor/types';
 import { NotePage } from './NotePage';
@@ -24,7 +24,7 @@ function ReadOnlyNote({ doc }: { doc: NoteNode }): ReactNode {
 }
 
 export function NoteEditor({ editor }: { editor: ItemEditor<'note'> }): ReactNode {
-  const { content } = useTheme();
+  const { content } = useThemeTokens();
   const isWide = useIsWide();
   const [isNew] = useState(!editor.stored);
   const page = useNotePage(editor);

@@ -2,7 +2,7 @@ import { AudioLines, Check, Crop, Scissors, TrendingDown, TrendingUp } from 'luc
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Chip, Label } from '@/components/ui';
+import { Button, Pill, Label } from '@/components/ui';
 import { cutTrim, keepTrim, type Edits } from '@/core/audio/edits';
 
 const EFFECTS = [
@@ -48,7 +48,7 @@ export function EditTools({ edits, hasRange, onChange }: EditToolsProps): ReactN
       </View>
       <View className="flex-row flex-wrap gap-2">
         {EFFECTS.map(({ name, icon }) => (
-          <Chip
+          <Pill
             key={name}
             label={t(`recordings.${name}`)}
             icon={edits[name] ? Check : icon}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Unmirrored } from '@/components/ui/layout/Unmirrored';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { useRecorder } from './recorder';
 
 const RANGE_DB = 54;
@@ -12,7 +12,7 @@ const HOT_SHARE = 1 - 6 / RANGE_DB;
 /** Lit segments stand tall, so that the level does not rest on colour. */
 export function LevelMeter({ segments, className }: { segments: number; className: string }): ReactNode {
   const { t } = useTranslation();
-  const { meter } = useTheme().content;
+  const { meter } = useThemeTokens().content;
   const lit = useRecorder(({ level }) =>
     Math.round(segments * Math.max(0, 1 + (20 * Math.log10(level)) / RANGE_DB)),
   );

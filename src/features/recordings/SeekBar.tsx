@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import type { Span } from '@/core/audio/edits';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { TimeSlider } from './TimeSlider';
 import { Waveform } from './Waveform';
 
@@ -21,7 +21,7 @@ interface SeekBarProps {
 /** A waveform with a playhead, moved by a tap or a drag. Put it in an `Unmirrored` view. */
 export function SeekBar({ peaks, height, lengthMs, range, positionMs, onSeek }: SeekBarProps): ReactNode {
   const { t } = useTranslation();
-  const { waveform } = useTheme().content;
+  const { waveform } = useThemeTokens().content;
   const [width, setWidth] = useState(1);
   const seekTo = ({ x }: { x: number }): void =>
     onSeek(Math.min(range.endMs, Math.max(range.startMs, (x / width) * lengthMs)));

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { Glyph } from '@/components/ui';
 import type { Span } from '@/core/audio/edits';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { TimeSlider } from './TimeSlider';
 
 export const HANDLE_SIZE = 44;
@@ -32,7 +32,7 @@ export function TrimHandle({
   onChange,
 }: TrimHandleProps): ReactNode {
   const { t } = useTranslation();
-  const { trimHandle } = useTheme().content.waveform;
+  const { trimHandle } = useThemeTokens().content.waveform;
   const isStart = edge === 'startMs';
   const x = shownMs / msPerPoint;
   const gesture = Gesture.Pan()

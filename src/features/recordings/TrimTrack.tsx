@@ -4,7 +4,7 @@ import { Unmirrored } from '@/components/ui/layout/Unmirrored';
 import { moveTrimEdge, totalLength, type Span } from '@/core/audio/edits';
 import { timelineOutline } from '@/core/audio/outline';
 import type { Recording } from '@/core/audio/recording';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { SeekBar } from './SeekBar';
 import { HANDLE_SIZE, TrimHandle } from './TrimHandle';
 
@@ -22,7 +22,7 @@ interface TrimTrackProps {
 
 /** The timeline's waveform between two handles. A drag changes the trim once, when it ends. */
 export function TrimTrack({ recording, positionMs, onSeek, onTrim }: TrimTrackProps): ReactNode {
-  const { trimmed } = useTheme().content.waveform;
+  const { trimmed } = useThemeTokens().content.waveform;
   const [width, setWidth] = useState(0);
   const [dragged, setDragged] = useState<Span | null>(null);
   const peaks = useMemo(() => timelineOutline(recording, COLUMNS), [recording]);

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { resample } from '@/core/audio/peaks';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 
 const BAR_PITCH = 5;
 const BOLD_BAR = 3;
@@ -18,7 +18,7 @@ interface WaveformProps {
 
 /** Fills its parent's width. What has been played differs in weight as well as colour. */
 export function Waveform({ peaks, height, bold: [from, to] = [0, 1] }: WaveformProps): ReactNode {
-  const { waveform } = useTheme().content;
+  const { waveform } = useThemeTokens().content;
   const [width, setWidth] = useState(0);
   const count = Math.floor(width / BAR_PITCH);
   const paths = { bold: '', thin: '' };

@@ -7,7 +7,7 @@ import { errorMessage } from '@/components/ui/feedback';
 import { workspace } from '@/device/connection';
 import type { PdfProps } from '@/device/pdf';
 import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import type { OpenFile } from '../files/openFile';
 import { SigningDesk } from './SigningDesk';
 
@@ -19,7 +19,7 @@ interface SignScreenProps {
 
 export function SignScreen({ file, pdf, onClose }: SignScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors } = useThemeTokens();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const signatures = useWorkspaceQuery(['signatures'], () => workspace.items.ofKind('signature'));
   const pages = useWorkspaceQuery(

@@ -7,7 +7,7 @@ import { confirm, reportError } from '@/components/ui/feedback';
 import type { Item } from '@/core/library/types';
 import { workspace } from '@/device/connection';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { SignatureInk } from './SignatureInk';
 import { SignaturePad } from './SignaturePad';
 
@@ -22,7 +22,7 @@ interface SignatureShelfProps {
 export function SignatureShelf({ signatures, chosenId, onChoose }: SignatureShelfProps): ReactNode {
   const { t } = useTranslation();
   const { number } = useFormat();
-  const { colors } = useTheme();
+  const { colors } = useThemeTokens();
   const [drawing, setDrawing] = useState(signatures.length === 0);
 
   async function remove(id: string): Promise<void> {

@@ -13,7 +13,7 @@ import { FIRST_PLACEMENT, keepOnPage, resized } from '@/core/seal/placement';
 import { workspace } from '@/device/connection';
 import { PdfPage, type PdfProps } from '@/device/pdf';
 import { useFormat } from '@/i18n/useFormat';
-import { EXPORT_CANVAS, useTheme } from '@/theme';
+import { EXPORT_CANVAS, useThemeTokens } from '@/theme';
 import { Pager } from '../albums/Pager';
 import { openItem } from '../editor/navigation';
 import type { OpenFile } from '../files/openFile';
@@ -34,7 +34,7 @@ const SIZE_STEP = 1.2;
 export function SigningDesk({ file, pdf, pages, signatures, onSealed }: SigningDeskProps): ReactNode {
   const { t } = useTranslation();
   const { number } = useFormat();
-  const { colors } = useTheme();
+  const { colors } = useThemeTokens();
   const window = useWindowDimensions();
   const [chosenId, setChosenId] = useState<string>();
   const [page, setPage] = useState(0);

@@ -8,7 +8,7 @@ import { useTextStyle } from '@/components/ui/themed';
 import { dressWindow, setWindowLanguage, textScale } from '@/device/appearance';
 import { i18n, loadLanguage } from '@/i18n';
 import { isRightToLeft, LANGUAGES } from '@/i18n/languages';
-import { DEFAULT_SETTINGS, followSettings, useSettings } from '@/stores/settings';
+import { DEFAULT_SETTINGS, followSettings, useDeviceSettings } from '@/stores/settings';
 import { stilled } from '@/theme/defineTheme';
 import { LookContext, useLook, type Look } from '@/theme/look';
 import { paperTheme } from '@/theme/paper';
@@ -24,14 +24,14 @@ void preventAutoHideAsync();
 /** The choices whose fonts and strings have arrived, so that a switch happens in one frame. */
 function useReadyChoices(): Choices | null {
   const choices = useChoices();
-  const hasSettings = useSettings((settings) => settings !== null);
+  const hasSettings = useDeviceSettings((settings) => settings !== null);
   const [ready, setReady] = useState<Choices | null>(null);
 
   // Where the workspace cannot be read the app still has to be drawn, for its screens to say why.
   useEffect(
     () =>
       followSettings(() =>
-        useSettings.setState((known) => known ?? { ...DEFAULT_SETTINGS, firstLaunchDone: true }),
+        useDeviceSettings.setState((known) => known ?? { ...DEFAULT_SETTINGS, firstLaunchDone: true }),
       ),
     [],
   );

@@ -9,7 +9,7 @@ import { AREAS } from '@/core/kinds/areas';
 import { workspace } from '@/device/connection';
 import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 
 interface Usage {
   name: string;
@@ -21,7 +21,7 @@ interface Usage {
 function UsageRow({ usage, largest }: { usage: Usage; largest: number }): ReactNode {
   const { name, icon, tint, bytes } = usage;
   const format = useFormat();
-  const { content } = useTheme();
+  const { content } = useThemeTokens();
   return (
     <View role="listitem" className="flex-row items-center gap-3">
       <Glyph icon={icon} size={20} color={tint} />
@@ -48,7 +48,7 @@ function UsageRow({ usage, largest }: { usage: Usage; largest: number }): ReactN
 export function StorageSummary(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { areas, colors } = useTheme();
+  const { areas, colors } = useThemeTokens();
   const { data: storage, error, refetch } = useWorkspaceQuery(['storage'], () => workspace.library.storage());
 
   if (error)

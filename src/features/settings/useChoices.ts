@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { deviceLanguages } from '@/i18n/deviceLanguages';
 import { matchLanguage, type Language } from '@/i18n/languages';
-import { useSettings } from '@/stores/settings';
+import { useDeviceSettings } from '@/stores/settings';
 import { pickThemeId, THEMES, type ThemeId } from '@/theme/themes';
 import { isTypefaceId, type TypefaceId } from '@/theme/typefaces/catalogue';
 
@@ -16,7 +16,7 @@ export interface Choices {
 
 /** The settings, with what the user has left open filled in from the theme and the device. */
 export function useChoices(): Choices {
-  const settings = useSettings();
+  const settings = useDeviceSettings();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { theme = null, typeface = null, language = null } = settings ?? {};
   return useMemo(() => {

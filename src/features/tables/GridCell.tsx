@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { Label, webProps } from '@/components/ui';
 import { addressOf, type Position } from '@/core/tables/address';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import type { Size } from './geometry';
 
 interface GridCellProps extends Position, Size {
@@ -15,7 +15,7 @@ interface GridCellProps extends Position, Size {
 /** Takes plain values only, so that an edit draws just the cells that it changed. */
 export const GridCell = memo(function GridCell(cell: GridCellProps): ReactNode {
   const { row, column, width, height, text, look, selected, onSelect } = cell;
-  const { table } = useTheme().content;
+  const { table } = useThemeTokens().content;
   const address = addressOf(cell);
   return (
     <Pressable
@@ -60,7 +60,7 @@ export const GridHeading = memo(function GridHeading({
   selected,
   ...box
 }: GridHeadingProps): ReactNode {
-  const { table } = useTheme().content;
+  const { table } = useThemeTokens().content;
   return (
     <View
       aria-hidden

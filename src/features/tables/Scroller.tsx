@@ -7,7 +7,7 @@ import {
   type NativeSyntheticEvent,
   ScrollView,
 } from 'react-native';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import type { ScrollerProps } from './geometry';
 
 /** A phone's scroll views go one way each, so two are nested, and the side strip follows on the native thread. */
@@ -21,7 +21,7 @@ export function Scroller({
   target,
   onScroll,
 }: ScrollerProps): ReactNode {
-  const backgroundColor = useTheme().content.table.header;
+  const backgroundColor = useThemeTokens().content.table.header;
   const across = useRef<ScrollView>(null);
   const down = useRef<ScrollView>(null);
   const [moved] = useState(() => new Animated.Value(0));

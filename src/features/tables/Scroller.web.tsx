@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { useLook } from '@/theme/look';
 import type { ScrollerProps } from './geometry';
 
@@ -15,7 +15,7 @@ export function Scroller({
   onScroll,
 }: ScrollerProps): ReactNode {
   const { isRtl } = useLook();
-  const background = useTheme().content.table.header;
+  const background = useThemeTokens().content.table.header;
   const element = useRef<HTMLDivElement>(null);
   useLayoutEffect(() => {
     element.current?.scrollTo(isRtl ? -target.x : target.x, target.y);

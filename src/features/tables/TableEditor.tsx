@@ -4,7 +4,7 @@ import { View, type TextInput } from 'react-native';
 import { Notice } from '@/components/ui';
 import type { Position } from '@/core/tables/address';
 import { isError } from '@/core/tables/values';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { HistoryButtons } from '../editor/HistoryButtons';
 import { EditorScreen } from '../editor/EditorScreen';
 import type { ItemEditor } from '../editor/types';
@@ -15,7 +15,7 @@ import { useTableEditing } from './useTableEditing';
 
 export function TableEditor({ editor }: { editor: ItemEditor<'table'> }): ReactNode {
   const { t } = useTranslation();
-  const { content, radii, shadows, borderWidth } = useTheme();
+  const { content, radii, shadows, borderWidth } = useThemeTokens();
   const editing = useTableEditing(editor);
   const { select, sheet, selected, draft, history } = editing;
   const field = useRef<TextInput>(null);

@@ -4,13 +4,13 @@ import { Label } from '@/components/ui';
 import type { PreviewOf } from '@/core/kinds';
 import { createNotation } from '@/core/tables/notation';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 
 /** The table's first cells, with their calculated values. */
 export function TablePreview({ preview }: { preview: PreviewOf<'table'> }): ReactNode {
   const format = useFormat();
   const { show } = useMemo(() => createNotation(format), [format]);
-  const { grid: borderColor, cell: backgroundColor } = useTheme().content.table;
+  const { grid: borderColor, cell: backgroundColor } = useThemeTokens().content.table;
   return (
     <View className="mt-1 max-w-md border-s border-t" style={{ borderColor, backgroundColor }}>
       {preview.corner.map((values, row) => (

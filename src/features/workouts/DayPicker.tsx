@@ -2,10 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Calendar } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { Chip } from '@/components/ui';
+import { Pill } from '@/components/ui';
 import { dayOf, noonOf } from '@/core/workouts/days';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 
 export interface DayProps {
   value: string;
@@ -16,7 +16,7 @@ export interface DayProps {
 
 /** The system's own calendar. */
 export function DayPicker({ label, value, inDialog, onChange }: DayProps & { label: string }): ReactNode {
-  const { colors, scheme } = useTheme();
+  const { colors, scheme } = useThemeTokens();
   const format = useFormat();
   const picker = {
     value: noonOf(value),
@@ -36,7 +36,7 @@ export function DayPicker({ label, value, inDialog, onChange }: DayProps & { lab
   }
   const text = format.date(picker.value.getTime());
   return (
-    <Chip
+    <Pill
       icon={Calendar}
       label={`${label}, ${text}`}
       text={text}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTextStyle } from '@/components/ui';
 import { daySchema } from '@/core/workouts/days';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import type * as Phone from './DayPicker';
 
 export const DayPicker: typeof Phone.DayPicker = ({ label, value, onChange }) => {
-  const { colors, scheme, borderWidth } = useTheme();
+  const { colors, scheme, borderWidth } = useThemeTokens();
   const { fontFamily, fontSize } = useTextStyle('body');
   // A half-typed date is not a day yet; leaving the field shows the stored one again.
   const [typed, setTyped] = useState<string | null>(null);

@@ -7,7 +7,7 @@ import { Unmirrored } from '@/components/ui/layout/Unmirrored';
 import type { PayloadOf } from '@/core/kinds';
 import { trendOf } from '@/core/workouts/trend';
 import { fromKilograms, toKilograms } from '@/core/workouts/units';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { useMeasures } from './useMeasures';
 
 const HEIGHT = 160;
@@ -18,7 +18,7 @@ const MOST_DOTS = 40;
 /** `weighIns` are oldest first. */
 export function TrendChart({ weighIns }: { weighIns: PayloadOf<'weighIn'>[] }): ReactNode {
   const { t } = useTranslation();
-  const { chart } = useTheme().content;
+  const { chart } = useThemeTokens().content;
   const { unit, weight, day } = useMeasures();
   const [width, setWidth] = useState(0);
   const [first] = weighIns;

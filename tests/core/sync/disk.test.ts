@@ -23,6 +23,7 @@ test('an item of every kind syncs, in the clear and locked', async () => {
 
   await phone.workspace.lock.setPassword(PASSWORD);
   await phone.workspace.lock.lock(items.map(({ id }) => id));
+  expect(filesHolding(phone.dataDir, SAMPLE_WORD)).toEqual([]);
   const tablet = await openTestDevice();
   await pair(phone.workspace, tablet.workspace);
   await idle(phone);

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { useIsWide } from '../layout/useIsWide';
 import { Button } from '../primitives/Button';
 import { Label } from '../themed';
@@ -16,7 +16,7 @@ const dismiss = (): void => useFeedback.setState({ toast: null });
 
 export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
   const toast = useFeedback((state) => state.toast);
-  const { colors, radii, borderWidth, shadows } = useTheme();
+  const { colors, radii, borderWidth, shadows } = useThemeTokens();
   const insets = useSafeAreaInsets();
   const lift = useIsWide() ? 16 : PHONE_LIFT;
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { arrowKeyProps } from '../primitives/webProps';
 import { Label } from '../themed';
-import { Chip } from './Chip';
+import { Pill } from './Pill';
 
 interface ChoiceGroupProps<Value> {
   label: string;
@@ -34,7 +34,7 @@ export function ChoiceGroup<Value extends string | number>({
         {...arrowKeyProps('radio')}
       >
         {options.map((option) => (
-          <Chip
+          <Pill
             key={option.value}
             role="radio"
             label={option.label}

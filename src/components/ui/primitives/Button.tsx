@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useTheme, type ThemeColors } from '@/theme';
+import { useThemeTokens, type SurfaceColors } from '@/theme';
 import { Glyph, Label, useControlStyle } from '../themed';
 import { Touchable } from './Touchable';
 
@@ -10,7 +10,7 @@ const VARIANTS = {
   secondary: { surface: 'border-outline bg-card', ink: 'text' },
   quiet: { surface: '', ink: 'accent' },
   danger: { surface: 'border-danger bg-card', ink: 'danger' },
-} as const satisfies Record<string, { surface: string; ink: keyof ThemeColors }>;
+} as const satisfies Record<string, { surface: string; ink: keyof SurfaceColors }>;
 
 interface ButtonProps {
   label: string;
@@ -31,7 +31,7 @@ export function Button({
   className = '',
   onPress,
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useThemeTokens();
   const { surface, ink } = VARIANTS[variant];
   const edge = useControlStyle(variant === 'primary');
   return (

@@ -1,6 +1,6 @@
 import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { Label } from '../themed';
 import { TextBox, type TextBoxProps } from './TextBox';
 import { webProps } from './webProps';
@@ -14,7 +14,7 @@ export interface FieldProps extends TextBoxProps {
 /** `className` lays out the whole field: label, input and error. */
 export function Field({ error, hideLabel, className = '', style, ...input }: FieldProps): ReactNode {
   const errorId = useId();
-  const { borderWidth } = useTheme();
+  const { borderWidth } = useThemeTokens();
   return (
     <View className={`gap-1 ${className}`}>
       {!hideLabel && (

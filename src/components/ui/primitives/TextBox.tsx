@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useFormat } from '@/i18n/useFormat';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { useTextStyle } from '../themed';
 
 export interface TextBoxProps extends TextInputProps {
@@ -11,7 +11,7 @@ export interface TextBoxProps extends TextInputProps {
 
 /** A bare input in the theme's type and colours. Its label is its name, and is not drawn. */
 export function TextBox({ label, style, ...rest }: TextBoxProps): ReactNode {
-  const { colors, scheme } = useTheme();
+  const { colors, scheme } = useThemeTokens();
   // An input would otherwise align itself by its own letters, and to the left while it has none.
   const textAlign = useFormat().isRtl ? 'right' : 'left';
   const type = useTextStyle('body');

@@ -9,7 +9,7 @@ import {
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { webProps } from './webProps';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -59,7 +59,7 @@ export function Touchable({
   style,
   ...rest
 }: TouchableProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useThemeTokens();
   const [hovered, setHovered] = useState(false);
   // An image, so that it lies over whatever colour the control has. Over a selection it would cost contrast.
   const wash =

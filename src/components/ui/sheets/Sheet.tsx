@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } f
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { useIsWide } from '../layout/useIsWide';
 import { Sheetlet } from '../themed';
 import { Dialog, type PanelProps } from './Dialog';
@@ -26,7 +26,7 @@ function Paper({ style }: BottomSheetBackgroundProps): ReactNode {
 function RisingSheet({ title, onClose, children }: PanelProps): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
-  const { motion } = useTheme();
+  const { motion } = useThemeTokens();
 
   function draggedDown(): void {
     onClose();

@@ -2,7 +2,7 @@ import { Sparkles, type LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Area } from '@/core/kinds/areas';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { AREA_ICONS } from './areaIcons';
 import { Entrance } from './Entrance';
 import { Glyph } from './Glyph';
@@ -10,7 +10,7 @@ import { Picture } from './Picture';
 
 /** The theme's picture of an empty place, bearing `icon` or the area's own. */
 export function EmptyDrawing({ area, icon }: { area?: Area; icon?: LucideIcon }): ReactNode {
-  const { emptyDrawing } = useTheme();
+  const { emptyDrawing } = useThemeTokens();
   const { x, y, size, turn, color } = emptyDrawing.emblem;
   return (
     <Entrance aria-hidden>

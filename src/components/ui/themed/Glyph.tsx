@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLook } from '@/theme/look';
 import { MIRRORED } from './mirrored';
-import { toneColor, type Tone } from './tone';
+import { toneColor, type TextTone } from './tone';
 
 interface GlyphProps {
   icon: LucideIcon;
   size?: number;
-  tone?: Tone;
+  tone?: TextTone;
   /** Takes the place of `tone`, for an area's tint or an ink. */
   color?: string;
   /** It points along the line of text, so it flips in right-to-left languages. */

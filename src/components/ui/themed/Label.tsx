@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { Platform, Text, type TextProps } from 'react-native';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { TEXT_VARIANTS, type TextVariant } from '@/theme/typefaces/lettering';
 import { useLetters } from '@/theme/typefaces/useTextStyle';
-import { toneColor, type Tone } from './tone';
+import { toneColor, type TextTone } from './tone';
 
 interface LabelProps extends TextProps {
   variant?: TextVariant;
-  tone?: Tone;
+  tone?: TextTone;
   /** Written by the user: it takes its own direction, and a face that has its letters. */
   userText?: boolean;
 }
@@ -21,7 +21,7 @@ export function Label({
   style,
   ...text
 }: LabelProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useThemeTokens();
   const { font, nudge } = useLetters(
     variant,
     userText && typeof text.children === 'string' ? text.children : undefined,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import { Entrance } from './Entrance';
 import { Picture } from './Picture';
 
@@ -7,7 +7,7 @@ import { Picture } from './Picture';
 export function LockDrawing({ scale }: { scale?: number }): ReactNode {
   return (
     <Entrance aria-hidden>
-      <Picture illustration={useTheme().lockDrawing} scale={scale} />
+      <Picture illustration={useThemeTokens().lockDrawing} scale={scale} />
     </Entrance>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import type { Area } from '@/core/kinds/areas';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 import type { CardMaterial } from '@/theme/types';
 import { TextureLayer } from './TextureLayer';
 
@@ -42,7 +42,7 @@ export function Sheetlet({
   children,
   ...view
 }: SheetletProps): ReactNode {
-  const { card, colors, areas, shadows } = useTheme();
+  const { card, colors, areas, shadows } = useThemeTokens();
   const { surface, tint } = area
     ? areas[area]
     : { surface: floating ? colors.sheet : colors.card, tint: colors.accent };

@@ -1,7 +1,8 @@
-import type { ThemeColors } from '@/theme';
+import type { SurfaceColors } from '@/theme';
 
-export type Tone = 'text' | 'soft' | 'accent' | 'onAccent' | 'danger' | 'onDanger' | 'success' | 'disabled';
+export type TextTone =
+  'text' | 'soft' | 'accent' | 'onAccent' | 'danger' | 'onDanger' | 'success' | 'disabled';
 
-export function toneColor(colors: ThemeColors, tone: Tone): string {
+export function toneColor(colors: SurfaceColors, tone: TextTone): string {
   return colors[tone === 'soft' ? 'textSoft' : tone];
 }

@@ -1,9 +1,9 @@
 import type { ViewStyle } from 'react-native';
-import { useTheme } from '@/theme';
+import { useThemeTokens } from '@/theme';
 
 /** The theme's edge and shadow for a button or chip. A `filled` one is outlined only where cards are. */
 export function useControlStyle(filled: boolean): ViewStyle {
-  const { borderWidth, shadows, colors, card } = useTheme();
+  const { borderWidth, shadows, colors, card } = useThemeTokens();
   const isInked = card.edge.color === colors.outline;
   return {
     borderWidth,

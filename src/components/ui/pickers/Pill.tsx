@@ -3,13 +3,13 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Touchable } from '../primitives/Touchable';
 import { Glyph, Label, useControlStyle } from '../themed';
 
-interface ChipProps extends Omit<ComponentProps<typeof Touchable>, 'children'> {
+interface PillProps extends Omit<ComponentProps<typeof Touchable>, 'children'> {
   icon?: LucideIcon;
   /** What it shows, where that is shorter than its name. */
   text?: string;
 }
 
-export function Chip({ icon, text, ...rest }: ChipProps): ReactNode {
+export function Pill({ icon, text, ...rest }: PillProps): ReactNode {
   const edge = useControlStyle(rest.selected === true);
   const tone = rest.selected ? 'onAccent' : 'text';
   const surface = rest.selected ? 'border-accent bg-accent' : 'border-outline bg-card';
