@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Label, ListRow, Sheetlet } from '@/components/ui';
 import type { SyncResult } from '@/core/sync/types';
-import { useFormat } from '@/i18n/useFormat';
 import { ConflictList } from './ConflictList';
 import { Counts } from './Counts';
 import { FailureNotice } from './FailureNotice';
@@ -13,12 +12,11 @@ const MAX_LISTED = 50;
 /** `children` is what can be done about a failure. */
 export function ResultCard({ result, children }: { result: SyncResult; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const { deviceName: name, sent, received, conflictIds, skipped, failure } = result;
   const rest = ({ length }: unknown[]): ReactNode =>
     length > MAX_LISTED && (
       <Label variant="small" tone="soft">
-        {t('sync.andMore', { number: format.number(length - MAX_LISTED) })}
+        {t('sync.andMore', { count: length - MAX_LISTED })}
       </Label>
     );
   return (
