@@ -1,12 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { PDFDocument, PDFName, PDFString, degrees } from '@cantoo/pdf-lib';
-import { OPS, PermissionFlag, Util, getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { AnnotationMode, OPS, PermissionFlag, Util, getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openPdf } from '@/core/seal/pdf';
 import { keepOnPage } from '@/core/seal/placement';
 import { PASSWORD, openTestDevice } from '../support/core';
-import { makePdf, sha256, storeFile, storedBytes } from '../support/files';
+import { makePdf, makeSignedPdf, sha256, storeFile, storedBytes } from '../support/files';
 
 /** A triangle, so that any turn or flip shows. */
 const SIGNATURE = { paths: ['M100 50L300 50L100 150Z'], box: { x: 100, y: 50, width: 200, height: 100 } };
@@ -25,7 +25,7 @@ async function textOf(page) {
 
 /** The corners of a page's last path, in points from the top left of the page as shown. */
 async function lastPath(page) {
-  const { fnArray, argsArray } = await page.getOperatorList();
+  const { fnArray, argsArray } = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
   let matrix = page.getViewport({ scale: 1 }).transform;
   const saved = [];
   let corners;
@@ -66,7 +66,7 @@ describe('signing a PDF', () => {
     },
   );
 
-  test('it only appends, so that an earlier signature stands', async () => {
+  test('it only appends, so that what an earlier signature covers stays', async () => {
     const original = await makePdf();
     const once = Buffer.from(await signed(original));
     const twice = Buffer.from(await (await openPdf(once)).sign(0, SIGNATURE, { x: 0, y: 0, width: 0.1 }));
@@ -77,7 +77,7 @@ describe('signing a PDF', () => {
   });
 
   test.each(['AES-256', 'AES-128', 'RC4-128'] as const)(
-    'a file under %s keeps its password, restrictions, text and strings',
+    'a file under %s keeps its bytes, both passwords, restrictions, text and strings',
     async (algorithm) => {
       const document = await PDFDocument.load(await makePdf());
       document.setTitle('Lease');
@@ -101,18 +101,28 @@ describe('signing a PDF', () => {
 
       await expect(openPdf(original)).rejects.toThrow('seal.wrongPassword');
       await expect(openPdf(original, 'guess')).rejects.toThrow('seal.wrongPassword');
-      const copy = await signed(await signed(original, 'open'), 'open');
+      const copy = await signed(await signed(original, 'own'), 'open');
+      expect(copy.subarray(0, original.length)).toEqual(original);
+      expect((await read(copy, 'own')).numPages).toBe(1);
       await expect(read(copy)).rejects.toMatchObject({ name: 'PasswordException' });
 
       const pdf = await read(copy, 'open');
       const page = await pdf.getPage(1);
       expect(await textOf(page)).toContain('Studio agreement');
+      expect(await lastPath(page)).toEqual(
+        await lastPath(await (await read(await signed(await makePdf()))).getPage(1)),
+      );
       expect(await page.getAnnotations()).toMatchObject([{ fieldName: 'artist', fieldValue: 'Ada (voice' }]);
       expect((await pdf.getMetadata()).info).toMatchObject({ Language: 'en\\(x', Title: 'Lease' });
       expect(await pdf.getPermissions()).toContain(PermissionFlag.PRINT);
       expect(await pdf.getPermissions()).not.toContain(PermissionFlag.COPY);
     },
   );
+
+  test('a digital signature is noticed, and a field that waits for one is not', async () => {
+    expect((await openPdf(await makeSignedPdf())).digitallySigned).toBe(true);
+    expect((await openPdf(await makeSignedPdf(null))).digitallySigned).toBe(false);
+  });
 
   test('a file that is cut short, or is no PDF, is damaged', async () => {
     const whole = await makePdf(3);

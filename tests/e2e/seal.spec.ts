@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { makePdf, sha256, storeFile } from '../support/files';
+import { makePdf, makeSignedPdf, sha256, storeFile } from '../support/files';
 import { expect, test } from './harness';
 import {
   button,
@@ -83,4 +83,19 @@ test('a signature is moved and resized, reused after a restart, and deleted', as
   await button(page, 'Delete').click();
   await expect(button(page, 'Seal')).toBeDisabled();
   await expect.poll(async () => (await app.workspace.trash.list({ limit: 9 })).rows).toEqual([]);
+});
+
+test('a PDF that has a digital signature is sealed only after a question', async ({ app }) => {
+  const { page } = app;
+  await app.open(`/item/file/${await storeFile(app.workspace, 'lease.pdf', await makeSignedPdf())}`);
+  await startSigning(page);
+  const question = page.getByRole('dialog', { name: 'Seal' });
+  await button(page, 'Seal').click();
+  await expect(question).toContainText('This PDF has a digital signature.');
+  await button(question, 'Cancel').click();
+  await expect(question).toBeHidden();
+  await button(page, 'Seal').click();
+  await button(question, 'Seal').click();
+  await expect(button(page, 'Verify')).toBeVisible();
+  expect((await app.workspace.library.counts()).files).toBe(2);
 });

@@ -133,5 +133,5 @@ test('cut-short.pdf is said to be damaged, and stays in Files', async ({ app }) 
   await expect(button(app.page, 'Sign')).toBeHidden();
   const { rows } = await app.workspace.library.list({ area: 'files', folderId: 'all', limit: 9 });
   expect(rows).toMatchObject([{ title: 'cut-short.pdf' }]);
-  await expect(app.workspace.seal.pages(rows[0].id)).rejects.toThrow('seal.damaged');
+  await expect(app.workspace.seal.inspect(rows[0].id)).rejects.toThrow('seal.damaged');
 });

@@ -83,3 +83,10 @@ export async function storedBytes(workspace, id: string, kind = 'file') {
   const { payload } = await workspace.items.get(id, kind);
   return Buffer.from(await workspace.media.read(id, payload.attachmentId));
 }
+
+/** With a signature field, whose `value` has the shape of a digital signature and signs nothing. */
+export const makeSignedPdf = (value: object | null = { Type: 'Sig', ByteRange: [0, 1, 2, 1] }) =>
+  makePdf(1, (_, document) => {
+    const { context } = document;
+    document.catalog.getOrCreateAcroForm().addField(context.register(context.obj({ FT: 'Sig', V: value })));
+  });

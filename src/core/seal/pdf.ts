@@ -1,15 +1,15 @@
-import { PDFDocument, rgb, type PDFPage } from '@cantoo/pdf-lib';
+import { drawSvgPath, PDFArray, PDFDict, PDFDocument, PDFName, rgb, type PDFPage } from '@cantoo/pdf-lib';
 import { strFromU8 } from 'fflate';
 import type { Size } from '../drawing/points';
 import { AppError } from '../errors';
-import { encryptLike } from './encryption';
+import { encryptChanges } from './encryption';
 import { keepOnPage, type Placement } from './placement';
 import type { Signature } from './signature';
+import type { PdfFacts } from './types';
 
 type Matrix = [number, number, number, number, number, number];
 
-export interface Pdf {
-  pages: Size[];
+export interface Pdf extends PdfFacts {
   /** The signed file's bytes. It can be called once. */
   sign(page: number, signature: Signature, placement: Placement): Promise<Uint8Array>;
 }
@@ -45,38 +45,55 @@ function viewOf(page: PDFPage): Size & { matrix: Matrix } {
   }
 }
 
+/** It changes the page's list of contents and nothing else, which the page's own drawing methods would. */
 function draw(page: PDFPage, { paths, box }: Signature, wanted: Placement): void {
   const view = viewOf(page);
   const placement = keepOnPage(wanted, box, view);
   const scale = (placement.width * view.width) / box.width;
   const x = placement.x * view.width - box.x * scale;
   const y = (1 - placement.y) * view.height + box.y * scale;
-  for (const path of paths) page.drawSvgPath(path, { matrix: view.matrix, x, y, scale, color: INK });
+  const style = { matrix: view.matrix, x, y, scale, color: INK, borderColor: undefined, borderWidth: 0 };
+  const { context } = page.doc;
+  const ink = context.register(context.contentStream(paths.flatMap((path) => drawSvgPath(path, style))));
+  const contents = page.node.Contents();
+  const former =
+    contents instanceof PDFArray ? contents.asArray() : contents ? [page.node.get(PDFName.Contents)] : [];
+  const [save, restore] = [
+    context.getPushGraphicsStateContentStream(),
+    context.getPopGraphicsStateContentStream(),
+  ];
+  page.node.set(PDFName.Contents, context.obj([save, ...former, restore, ink]));
+}
+
+/** A signature's dictionary is an object of its own, or the value of a form field. */
+function isDigitallySigned({ context }: PDFDocument): boolean {
+  const isSignature = (object: unknown): boolean =>
+    object instanceof PDFDict && object.has(PDFName.of('ByteRange'));
+  return context
+    .enumerateIndirectObjects()
+    .some(
+      ([, object]) =>
+        isSignature(object) || (object instanceof PDFDict && isSignature(object.get(PDFName.of('V')))),
+    );
 }
 
 async function parse(bytes: Uint8Array, password: string): Promise<Pdf> {
-  const options = { updateMetadata: false, preserveXFA: true };
-  const stored = await PDFDocument.load(bytes, {
-    ...options,
-    ignoreEncryption: true,
-    forIncrementalUpdate: true,
-  });
+  const options = { updateMetadata: false, preserveXFA: true, forIncrementalUpdate: true };
+  const stored = await PDFDocument.load(bytes, { ...options, ignoreEncryption: true });
   const document = stored.isEncrypted ? await PDFDocument.load(bytes, { ...options, password }) : stored;
   const pages = document.getPages();
   if (pages.length === 0) throw new AppError('seal.damaged');
 
   return {
     pages: pages.map(viewOf).map(({ width, height }) => ({ width, height })),
+    digitallySigned: isDigitallySigned(document),
     async sign(index, signature, placement) {
       const page = pages[index];
       if (!page) throw new RangeError(`The PDF has no page ${index + 1}`);
       draw(page, signature, placement);
-      // Appending keeps every original byte, which an earlier digital signature needs.
-      if (!stored.isEncrypted) {
-        return document.save({ useObjectStreams: document.context.pdfFileDetails.useObjectStreams });
-      }
-      await encryptLike(document, stored, password);
-      return document.save({ useObjectStreams: false, updateFieldAppearances: false });
+      if (stored.isEncrypted) encryptChanges(document.context, stored.context);
+      // Appending keeps every original byte, and so its passwords and what an earlier digital signature covers.
+      return document.save({ useObjectStreams: stored.context.pdfFileDetails.useObjectStreams });
     },
   };
 }

@@ -77,7 +77,10 @@ export function createSealService({ ports, deviceId }: Device): Service<SealApi>
 
   return {
     connect: (session) => ({
-      pages: async (itemId, password) => (await open(session, itemId, password)).pdf.pages,
+      async inspect(itemId, password) {
+        const { pages, digitallySigned } = (await open(session, itemId, password)).pdf;
+        return { pages, digitallySigned };
+      },
       seal: (request) => seal(session, request),
       verify: (itemId) => verify(session, itemId),
     }),

@@ -17,10 +17,16 @@ export interface SealRequest {
   password?: string;
 }
 
+export interface PdfFacts {
+  /** Each page's size in points as a reader shows it: cropped, then rotated. */
+  pages: Size[];
+  /** Readers will report any ink as a change made after that signature. */
+  digitallySigned: boolean;
+}
+
 /** A PDF that cannot be signed fails with `seal.damaged`, `seal.wrongPassword` or `seal.tooLarge`. */
 export interface SealApi {
-  /** Each page's size in points as a reader shows it: cropped, then rotated. */
-  pages(itemId: string, password?: string): Promise<Size[]>;
+  inspect(itemId: string, password?: string): Promise<PdfFacts>;
   /** Returns the id of the sealed copy, which lies beside the original and is protected as that is. */
   seal(request: SealRequest): Promise<string>;
   /** Reads and hashes a sealed copy's stored bytes; true when they are those on its receipt. */

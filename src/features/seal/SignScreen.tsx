@@ -22,24 +22,24 @@ export function SignScreen({ file, pdf, onClose }: SignScreenProps): ReactNode {
   const { colors } = useThemeTokens();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const signatures = useWorkspaceQuery(['signatures'], () => workspace.items.ofKind('signature'));
-  const pages = useWorkspaceQuery(
-    ['pdf-pages', file.attachmentId],
-    () => workspace.seal.pages(file.itemId, pdf.password),
+  const facts = useWorkspaceQuery(
+    ['pdf-facts', file.attachmentId],
+    () => workspace.seal.inspect(file.itemId, pdf.password),
     // The stored bytes never change, so saving a signature need not parse them again.
     { staleTime: 'static' },
   );
-  const error = pages.error ?? signatures.error;
+  const error = facts.error ?? signatures.error;
 
   return (
     <Layer label={t('seal.sign')} onClose={onClose}>
       <Backdrop>
         <View style={{ flex: 1, marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right }}>
           <ScreenHeader title={t('seal.sign')} back={onClose} />
-          {pages.data && signatures.data ? (
+          {facts.data && signatures.data ? (
             <SigningDesk
               file={file}
               pdf={pdf}
-              pages={pages.data}
+              {...facts.data}
               signatures={signatures.data}
               onSealed={onClose}
             />

@@ -4,12 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { Button, IconButton, Label } from '@/components/ui';
-import { reportError } from '@/components/ui/feedback';
+import { confirm, reportError } from '@/components/ui/feedback';
 import { fitInside } from '@/core/albums/pictures';
 import type { Size } from '@/core/drawing/points';
 import { titleFor } from '@/core/files/names';
 import type { Item } from '@/core/library/types';
 import { FIRST_PLACEMENT, keepOnPage, resized } from '@/core/seal/placement';
+import type { PdfFacts } from '@/core/seal/types';
 import { workspace } from '@/device/connection';
 import { PdfPage, type PdfProps } from '@/device/pdf';
 import { useFormat } from '@/i18n/useFormat';
@@ -20,10 +21,9 @@ import type { OpenFile } from '../files/openFile';
 import { PlacementLayer } from './PlacementLayer';
 import { SignatureShelf } from './SignatureShelf';
 
-interface SigningDeskProps {
+interface SigningDeskProps extends PdfFacts {
   file: OpenFile;
   pdf: PdfProps;
-  pages: Size[];
   signatures: Item<'signature'>[];
   onSealed(): void;
 }
@@ -31,7 +31,14 @@ interface SigningDeskProps {
 const SIZE_STEP = 1.2;
 
 /** Chooses a signature, a page and a place, and seals. */
-export function SigningDesk({ file, pdf, pages, signatures, onSealed }: SigningDeskProps): ReactNode {
+export function SigningDesk({
+  file,
+  pdf,
+  pages,
+  digitallySigned,
+  signatures,
+  onSealed,
+}: SigningDeskProps): ReactNode {
   const { t } = useTranslation();
   const { number } = useFormat();
   const { colors } = useThemeTokens();
@@ -62,6 +69,15 @@ export function SigningDesk({ file, pdf, pages, signatures, onSealed }: SigningD
   function openCopy(id: string): void {
     onSealed();
     openItem({ id, kind: 'file' });
+  }
+
+  async function sealWith(signatureId: string): Promise<void> {
+    const question = {
+      title: t('seal.seal'),
+      message: t('seal.alreadySigned'),
+      confirmLabel: t('seal.seal'),
+    };
+    if (!digitallySigned || (await confirm(question))) seal.mutate(signatureId, { onSuccess: openCopy });
   }
 
   function resize(factor: number): void {
@@ -133,7 +149,7 @@ export function SigningDesk({ file, pdf, pages, signatures, onSealed }: SigningD
             className="min-w-44"
             disabled={!signature}
             busy={seal.isPending}
-            onPress={() => signature && seal.mutate(signature.id, { onSuccess: openCopy })}
+            onPress={() => signature && sealWith(signature.id)}
           />
         </View>
       </ScrollView>
