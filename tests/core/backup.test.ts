@@ -75,7 +75,10 @@ test('newer edits stay, and what was deleted since comes back only when wanted',
 test('a backup that was unpacked and compressed again inside a folder restores', async () => {
   const { zip, open, image } = await filled();
   const fresh = await openTestDevice();
-  await restore(fresh, zipSync({ 'My backup': unzipSync(zip) }));
+  await restore(
+    fresh,
+    zipSync({ __MACOSX: { 'My backup': { '._backup.json': Buffer.alloc(9) } }, 'My backup': unzipSync(zip) }),
+  );
   expect(PICTURE.equals(await fresh.workspace.media.read(open.id, image.id))).toBe(true);
 });
 
@@ -87,6 +90,8 @@ test('a damaged, foreign or newer file is refused with its cause, and changes no
     zipSync({ ...files, [name]: strToU8(change(strFromU8(files[name]))) }, { level: 0 });
   const flipped = (offset) => Buffer.from(zip).fill(zip[offset] ^ 1, offset, offset + 1);
   const { [picture]: _left, ...incomplete } = files;
+  const withPassword = Buffer.from(zip);
+  withPassword[withPassword.lastIndexOf('PK\x01\x02') + 8] |= 1;
   const fresh = await openTestDevice();
   for (const [file, code] of [
     [zip.subarray(0, zip.length - 500), 'damaged'],
@@ -96,6 +101,7 @@ test('a damaged, foreign or newer file is refused with its cause, and changes no
     [edited(picture, () => 'another picture'), 'damaged'],
     [edited('records.jsonl', (text) => `${text}{"id": "../x"}\n`), 'damaged'],
     [edited('backup.json', (text) => text.replace('"version": 1', '"version": 2')), 'newer'],
+    [withPassword, 'repacked'],
     [zipSync({ 'word/document.xml': strToU8('<x/>') }), 'foreign'],
     [Buffer.from('plain text'), 'foreign'],
     [Buffer.alloc(0), 'foreign'],
@@ -105,10 +111,19 @@ test('a damaged, foreign or newer file is refused with its cause, and changes no
   expect(filesUnder(path.join(fresh.dataDir, 'blobs'))).toEqual([]);
 });
 
-test('one file that had rotted on the device does not cost the rest of the backup', async () => {
-  const { device, image } = await filled();
-  fs.appendFileSync(path.join(device.dataDir, 'blobs', `${image.sha256}.png`), 'rot');
-  expect(await restore(await openTestDevice(), await backUp(device))).toMatchObject({ restored: 2 });
+test.each([
+  ['has rotted', (file) => fs.appendFileSync(file, 'rot')],
+  ['is missing', (file) => fs.rmSync(file)],
+  ['cannot be read', (file) => (fs.rmSync(file), fs.mkdirSync(file))],
+])('a file that %s is reported, and does not cost the rest of the backup', async (_, spoil) => {
+  const { device, image, open } = await filled();
+  spoil(path.join(device.dataDir, 'blobs', `${image.sha256}.png`));
+  const events = [];
+  device.connection.subscribe((event) => events.push(event));
+  const zip = await backUp(device);
+  const gaps = { files: 1, itemIds: [open.id] };
+  expect(events).toContainEqual({ type: 'backedUp', gaps });
+  expect(await restore(await openTestDevice(), zip)).toMatchObject({ restored: 2, gaps });
 });
 
 test('a restore finishes though the app locks while its records are being read', async () => {

@@ -1,5 +1,6 @@
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { AppError } from '../errors';
+import type { BlobReader } from '../media/types';
 import { piecesOf } from '../media/upload';
 import type { Stop } from '../ports';
 import { blobsOf } from '../records/rows';
@@ -15,6 +16,8 @@ import {
   VERSION,
   type Manifest,
 } from './format';
+import { gapsFor } from './gaps';
+import type { BackupGaps } from './types';
 import { writeZip, type ZipInput } from './zip/write';
 
 const LINES_PER_PIECE = 50;
@@ -27,6 +30,7 @@ function isExposed(record: StoredRecord): boolean {
 export async function* exportBackup(
   device: Device,
   report: (done: number, total: number) => void,
+  onEnd: (gaps: BackupGaps | undefined) => void,
 ): AsyncGenerator<Uint8Array> {
   const { records, blobs, vaults, settler, ports } = device;
   const pinned = new Map<string, Stop>();
@@ -56,17 +60,20 @@ export async function* exportBackup(
   }
 
   async function* media(name: string): AsyncGenerator<Uint8Array> {
-    const reader = await blobs.open(name);
     const hasher = ports.crypto.createSha256();
+    let reader: BlobReader | undefined;
     try {
+      reader = await blobs.open(name);
       for await (const piece of piecesOf(reader)) {
         hasher.update(piece);
         yield piece;
         report(Math.min((done += piece.length), total), total);
         await ports.scheduler.breathe();
       }
+    } catch {
+      // A file that the disk will not give must not cost the rest. Its hash fails below.
     } finally {
-      await reader.close();
+      await reader?.close();
     }
     if (!name.startsWith(bytesToHex(hasher.digest()))) unreadable.push(name);
   }
@@ -89,6 +96,7 @@ export async function* exportBackup(
 
   try {
     yield* writeZip(inputs(), new Date(ports.clock.now()));
+    onEnd(gapsFor(ports.database, unreadable));
   } finally {
     for (const release of pinned.values()) release();
     // What was locked meanwhile has kept its plain files for this backup alone.

@@ -11,6 +11,7 @@ import type { RecordMeta, StoredRecord } from '../records/types';
 import { changed, LIVE, stateOf, TRASHED } from '../records/versions';
 import type { Device } from '../workspace/service';
 import { parseRecordLine, type Manifest } from './format';
+import { gapsFor } from './gaps';
 import type { RestoreResult } from './types';
 
 const NEWLINE = 10;
@@ -125,6 +126,9 @@ export async function mergeBackup(
     start = end;
     await device.ports.scheduler.breathe();
   }
+  const absent: string[] = [];
+  for (const name of manifest.unreadable) if ((await device.blobs.size(name)) === null) absent.push(name);
+  const gaps = gapsFor(device.ports.database, absent);
   await device.settler.settle();
-  return { restored: restored.size, conflicts };
+  return { restored: restored.size, conflicts, gaps };
 }

@@ -38,7 +38,10 @@ export function createBackupApi(window: AppWindow): BackupApi {
         name: 'backup.zip',
         mime: 'application/zip',
         size: null,
-        stream: () => exportBackup(device, window.jobs.reporter(jobId)),
+        stream: () =>
+          exportBackup(device, window.jobs.reporter(jobId), (gaps) =>
+            window.emit({ type: 'backedUp', gaps }),
+          ),
       }),
     plan: (request) =>
       surveyed(request, async ({ missingBlobs, deletedSince }) => ({ blobs: missingBlobs, deletedSince })),

@@ -1,3 +1,4 @@
+import type { BackupGaps } from '../backup/types';
 import type { AppError } from '../errors';
 import type { SyncEvent } from '../sync/types';
 
@@ -10,6 +11,8 @@ export type WorkspaceEvent =
   | { type: 'lock' }
   /** These media URLs have stopped working. */
   | { type: 'withdrawn'; urls: string[] }
+  /** A backup has been read to its end. */
+  | { type: 'backedUp'; gaps?: BackupGaps }
   /** Work that nobody is waiting for has failed. */
   | { type: 'trouble'; code: AppError['code']; details: AppError['details'] }
   /** Progress of a call that was given this `jobId`. */

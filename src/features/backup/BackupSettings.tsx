@@ -3,15 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { Button, ListRow, Notice, ProgressBar } from '@/components/ui';
-import { confirm, errorMessage } from '@/components/ui/feedback';
+import { confirm, errorMessage, toast } from '@/components/ui/feedback';
 import { restoreBackup } from '@/core/backup/restore';
+import type { BackupGaps } from '@/core/backup/types';
 import { AppError, hasCode } from '@/core/errors';
-import { workspace } from '@/device/connection';
+import { subscribe, workspace } from '@/device/connection';
 import { holdClose } from '@/device/lifecycle';
 import { pickFiles } from '@/device/pickers';
 import { shareUrl } from '@/device/share';
 import { followJob } from '@/hooks/useJob';
 import { useFormat } from '@/i18n/useFormat';
+import { GapsNotice } from './GapsNotice';
 
 type BackupTask = 'export' | 'restore';
 type Outcome = { tone: 'success' | 'danger'; message: string };
@@ -19,22 +21,30 @@ type Outcome = { tone: 'success' | 'danger'; message: string };
 interface BackupState {
   running: { task: BackupTask; progress: number } | null;
   outcome: Outcome | null;
+  gaps?: BackupGaps;
   cancelled: boolean;
 }
 
 /** Outside React: long work outlasts this screen and the app lock, and how it ended must still be told. */
 const useBackup = create<BackupState>(() => ({ running: null, outcome: null, cancelled: false }));
 const setRunning = (running: BackupState['running']): void => useBackup.setState({ running });
-const setOutcome = (outcome: Outcome | null): void => useBackup.setState({ outcome });
+const setOutcome = (outcome: Outcome): void => useBackup.setState({ outcome });
 
 export function BackupSettings(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { running, outcome } = useBackup();
+  const { running, outcome, gaps } = useBackup();
 
   async function save(): Promise<void> {
     const show = (progress: number): void => setRunning({ task: 'export', progress });
     show(0);
+    // A desktop's download ends long after this function, perhaps on another screen.
+    const stop = subscribe((event) => {
+      if (event.type !== 'backedUp') return;
+      stop();
+      useBackup.setState({ gaps: event.gaps });
+      if (event.gaps) toast(t('backup.unreadable', { count: event.gaps.files }));
+    });
     const url = await followJob((jobId) => workspace.backup.export(jobId), show);
     await shareUrl(url, {
       name: `Creative Notes ${new Date().toLocaleDateString('sv')}.zip`,
@@ -47,11 +57,11 @@ export function BackupSettings(): ReactNode {
     if (!file) return;
     useBackup.setState({ cancelled: false });
     const allowClose = holdClose();
-    const { restored, conflicts } = await restoreBackup(workspace, file, {
+    const result = await restoreBackup(workspace, file, {
       shouldRevive: (count) =>
         confirm({
           title: t('backup.restore'),
-          message: t('backup.deletedSince', { number: format.number(count) }),
+          message: t('backup.deletedSince', { count }),
           confirmLabel: t('backup.bringBack'),
         }),
       onProgress(done, total) {
@@ -62,17 +72,18 @@ export function BackupSettings(): ReactNode {
       allowClose();
       file.discard();
     });
+    useBackup.setState({ gaps: result.gaps });
     setOutcome({
       tone: 'success',
       message: t('backup.restored', {
-        restored: format.number(restored),
-        conflicts: format.number(conflicts),
+        restored: format.number(result.restored),
+        conflicts: format.number(result.conflicts),
       }),
     });
   }
 
   function run(task: () => Promise<void>): void {
-    setOutcome(null);
+    useBackup.setState({ outcome: null, gaps: undefined });
     task()
       .catch(
         (error: unknown) =>
@@ -110,6 +121,7 @@ export function BackupSettings(): ReactNode {
         onPress={() => run(restore)}
       />
       {outcome && <Notice {...outcome} />}
+      {gaps && <GapsNotice {...gaps} />}
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { Entry } from '@/core/library/types';
 
-export function useEntryTitle(): (entry: Pick<Entry, 'title' | 'conflict'>) => string {
+export function useEntryTitle(): (entry: Pick<Entry, 'title' | 'conflict'> & { locked?: boolean }) => string {
   const { t } = useTranslation();
   return (entry) => {
-    const title = entry.title.trim() || t('common.untitled');
+    // What has outlived its locked folder keeps its title encrypted.
+    const title = entry.title.trim() || t(entry.locked ? 'sync.lockedItem' : 'common.untitled');
     return entry.conflict ? t('library.conflictTitle', { title }) : title;
   };
 }

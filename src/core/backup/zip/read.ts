@@ -76,12 +76,13 @@ function entryOf(source: ByteSource, header: Uint8Array, extras: Uint8Array): Zi
   const fields = [24, 20, 42].map((at) => numberAt(header, at, 4));
   const [size = 0, packedSize = 0, offset = 0] = widened(fields, extras);
   const method = numberAt(header, 10, 2);
+  const hasPassword = (numberAt(header, 8, 2) & 1) === 1;
   return {
     size,
     async *pieces() {
+      if (hasPassword || (method !== STORED && method !== DEFLATED)) throw new AppError('backup.repacked');
       const local = await source.read(Math.min(offset, source.size), 30);
-      if (numberAt(local, 0, 4) !== LOCAL_HEADER || (method !== STORED && method !== DEFLATED))
-        throw damaged();
+      if (numberAt(local, 0, 4) !== LOCAL_HEADER) throw damaged();
       const start = offset + 30 + numberAt(local, 26, 2) + numberAt(local, 28, 2);
       const packed = piecesOf(source, start, start + packedSize);
       let crc = 0;
