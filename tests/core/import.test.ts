@@ -7,7 +7,7 @@ import { AppError } from '@/core/errors';
 import { identify } from '@/core/files/fileType';
 import { importFile } from '@/core/files/import';
 import { titleFor } from '@/core/files/names';
-import { decodeText } from '@/core/files/text';
+import { readText } from '@/core/files/text';
 import { bytesSource } from '@/core/media/upload';
 import { openTestDevice } from '../support/core';
 import {
@@ -71,11 +71,17 @@ describe('telling what a file is', () => {
     );
   });
 
-  test('text is read as UTF-8, or as UTF-16 when it says so', () => {
-    const marked = Buffer.from('\ufeffŁódź 🎵', 'utf16le');
-    expect(decodeText(Buffer.from('Łódź 🎵'))).toBe('Łódź 🎵');
-    expect(decodeText(marked)).toBe('Łódź 🎵');
-    expect(decodeText(marked.swap16())).toBe('Łódź 🎵');
+  test('text is read as UTF-8, or as UTF-16 when it says so, with any line ends', () => {
+    const utf16 = () => Buffer.from('\ufeffŁódź\r\n🎵', 'utf16le');
+    for (const bytes of [Buffer.from('\ufeffŁódź\r🎵'), Buffer.from('Łódź\n🎵'), utf16(), utf16().swap16()]) {
+      expect(readText(bytes, false)).toEqual({ text: 'Łódź\n🎵', garbled: false });
+      expect(readText(bytes.subarray(0, -2), true)).toEqual({ text: 'Łódź\n', garbled: false });
+    }
+  });
+
+  test('text in another encoding is known to be garbled', () => {
+    expect(readText(Buffer.from('Café', 'latin1'), false).garbled).toBe(true);
+    expect(readText(Buffer.from('Cafe', 'utf16le'), false).garbled).toBe(true);
   });
 });
 

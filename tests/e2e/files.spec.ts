@@ -25,14 +25,16 @@ test('text, images, audio and PDFs are previewed, and anything else is handed on
   const stems = Buffer.from([0x50, 0, 1, 2]);
   await importInto(page, [
     upload('كلمات', 'Łódź by night'),
+    upload('old.txt', Buffer.from('Café by night', 'latin1')),
     upload('hills.png', landscapePng(1)),
     upload('take.WAV', silentWav(2)),
     upload('lease.pdf', await makePdf(2)),
     upload('stems.als', stems),
   ]);
-  await expect(page.getByRole('article')).toHaveCount(5);
+  await expect(page.getByRole('article')).toHaveCount(6);
 
   await visit(page, 'كلمات', () => expect(page.getByText('Łódź by night')).toBeVisible());
+  await visit(page, 'old.txt', () => expect(page.getByText('This file is not UTF-8 text')).toBeVisible());
   await visit(page, 'hills.png', () =>
     expect.poll(() => pixelSize(page.getByRole('img', { name: 'hills.png' }))).toEqual([480, 360]),
   );

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Blank, Label, Notice, Sheetlet } from '@/components/ui';
 import { errorMessage } from '@/components/ui/feedback';
 import { unplayableError } from '@/core/albums/codec';
-import { TEXT_PREVIEW_BYTES, decodeText } from '@/core/files/text';
+import { TEXT_PREVIEW_BYTES, readText } from '@/core/files/text';
 import { workspace } from '@/device/connection';
 import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
 import { useThemeTokens } from '@/theme';
@@ -78,8 +78,9 @@ export function AudioPreview({ file }: PreviewProps): ReactNode {
 export function TextPreview({ file }: PreviewProps): ReactNode {
   const { t } = useTranslation();
   const { itemId, attachmentId, size } = file;
-  const { data: text, error } = useWorkspaceQuery(['file-text', itemId, attachmentId], async () =>
-    decodeText(await workspace.media.read(itemId, attachmentId, 0, Math.min(size, TEXT_PREVIEW_BYTES))),
+  const cut = size > TEXT_PREVIEW_BYTES;
+  const { data, error } = useWorkspaceQuery(['file-text', itemId, attachmentId], async () =>
+    readText(await workspace.media.read(itemId, attachmentId, 0, Math.min(size, TEXT_PREVIEW_BYTES)), cut),
   );
 
   if (error) return <NoPreview file={file} reason={errorMessage(error)} />;
@@ -88,12 +89,13 @@ export function TextPreview({ file }: PreviewProps): ReactNode {
       tabIndex={0}
       contentContainerClassName="w-full max-w-3xl gap-3 self-center px-[18px] pb-4 pt-3"
     >
+      {data?.garbled && <Notice tone="info" message={t('files.otherEncoding')} />}
       <Sheetlet className="p-5">
         <Label userText selectable>
-          {text}
+          {data?.text}
         </Label>
       </Sheetlet>
-      {size > TEXT_PREVIEW_BYTES && <Notice tone="info" message={t('files.previewCut')} />}
+      {cut && <Notice tone="info" message={t('files.previewCut')} />}
     </ScrollView>
   );
 }
