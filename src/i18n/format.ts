@@ -13,6 +13,21 @@ export interface Format {
 const BYTE_UNITS = ['kilobyte', 'megabyte', 'gigabyte', 'terabyte'];
 const FOREIGN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\uff10-\uff19]/g;
 const DEVANAGARI_ZERO = 0x966;
+/** As keyboards and word processors write them. */
+const OTHER_MARKS: Record<string, string> = {
+  '\u2212': '-',
+  '\u2013': '-',
+  '\uff0d': '-',
+  '\u066b': '.',
+  '\uff0e': '.',
+  '\uff0c': ',',
+  '\u00a0': ' ',
+  '\u202f': ' ',
+  '\u2009': ' ',
+  '\u2019': "'",
+};
+
+const plainMark = (sign: string): string => OTHER_MARKS[sign] ?? sign;
 
 function westernDigit(digit: string): string {
   const code = digit.charCodeAt(0);
@@ -22,13 +37,14 @@ function westernDigit(digit: string): string {
 function parseNumber(text: string, groupMark: string): number {
   const typed = text
     .replace(FOREIGN_DIGITS, westernDigit)
-    .replace(/[\s\u066c\u200e\u200f\u061c]/g, '')
-    .replace(/\u2212/g, '-')
-    .replace(/\u066b/g, '.');
+    .replace(/[\u066c\u200e\u200f\u061c]/g, '')
+    .replace(/[^\0-\x7f]/g, plainMark)
+    .trim();
   // Keypads offer the system's decimal mark, which need not be the app's. So either mark is a decimal point,
   // unless it stands exactly where this locale groups thousands.
+  const lakhs = groupMark === ',' ? '(,\\d{2})*' : '';
   const isGrouped = new RegExp(
-    `^-?[1-9]\\d{0,2}([${groupMark}]\\d{2})*([${groupMark}]\\d{3})+([^\\d${groupMark}]\\d*)?$`,
+    `^-?[1-9]\\d{0,2}${lakhs}([${groupMark}]\\d{3})+([^\\d${groupMark}]\\d*)?$`,
   ).test(typed);
   const plain = (isGrouped ? typed.split(groupMark).join('') : typed).replace(',', '.');
   return /^-?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
@@ -40,7 +56,7 @@ export function createFormat(locale: string): Format {
   const day = { year: 'numeric', month: 'short', day: 'numeric' } as const;
   const dates = new Intl.DateTimeFormat(locale, day);
   const dateTimes = new Intl.DateTimeFormat(locale, { ...day, hour: 'numeric', minute: '2-digit' });
-  const groupMark = /[.,'’]/.exec(plain.format(1_000_000))?.[0] ?? ' ';
+  const groupMark = plainMark(/[.,'’]/.exec(plain.format(1_000_000))?.[0] ?? ' ');
 
   const number: Format['number'] = (value, options) =>
     options ? value.toLocaleString(locale, options) : plain.format(value);

@@ -29,7 +29,7 @@ function compileCall({ name, args }: Expression & { type: 'call' }, resolve: Res
   return () => {
     const totals = new Totals();
     for (const part of parts) part(totals);
-    return totals.error ?? finish(totals);
+    return totals.error ?? (totals.missedFigure && name !== 'COUNT' ? NOT_A_NUMBER : finish(totals));
   };
 }
 

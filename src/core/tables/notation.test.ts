@@ -19,6 +19,7 @@ describe('numbers in the locale', () => {
     ['fr-FR', '1 234,5', '1234.5'],
     ['ar-EG', '١٢٫٥', '12.5'],
     ['ar-EG', '=SUM(A١،٢٫٥)', '=SUM(A1,2.5)'],
+    ['ar-EG', '٠٥٠١٢٣', '٠٥٠١٢٣'],
     ['ar-EG', 'صفحة ٢', 'صفحة ٢'],
   ])('%s stores %s as %s', (locale, typed, stored) => {
     expect(notation(locale).toStored(typed)).toBe(stored);

@@ -1,4 +1,4 @@
-import { isError, isFormula, isStoredNumber, type Value } from './values';
+import { isCode, isError, isFormula, isStoredNumber, type Value } from './values';
 
 /** How one locale reads and writes numbers. */
 interface Numerals {
@@ -14,8 +14,6 @@ export interface Notation {
   show(value: Value): string;
 }
 
-/** Spaces belong in a number only between thousands; with others it is text, such as a phone number. */
-const SPACED_AS_NUMBER = /^(\S+|[-−]?[^\s0]\S{0,2}(\s\S{3})+([.,٫]\S*)?)$/;
 const CELL_OR_DECIMAL = /[a-z]+\d+|\d+(?:[.,]\d+)+/gi;
 const ARABIC_MARKS: Record<string, string> = { '٫': '.', '،': ',', '؛': ',' };
 
@@ -28,8 +26,9 @@ export function createNotation({ locale, parseNumber }: Numerals): Notation {
 
   function numberToStored(typed: string): string {
     const text = typed.trim();
-    const value = SPACED_AS_NUMBER.test(text) ? parseNumber(text) : NaN;
-    if (!Number.isFinite(value)) return typed;
+    const value = parseNumber(text);
+    const western = text.replace(/\p{Nd}/gu, (digit) => String(parseNumber(digit)));
+    if (!Number.isFinite(value) || isCode(western)) return typed;
     // As typed where possible, which keeps trailing zeros and digits past a double's precision.
     return isStoredNumber(text) && Number(text) === value ? text : stored.format(value);
   }
@@ -43,7 +42,7 @@ export function createNotation({ locale, parseNumber }: Numerals): Notation {
   return {
     toStored: (typed) => (isFormula(typed) ? formulaToStored(typed) : numberToStored(typed)),
     toTyped(input) {
-      if (isStoredNumber(input)) {
+      if (isStoredNumber(input) && !isCode(input)) {
         return input.replace(/[\d.]/g, (sign) => (sign === '.' ? decimalMark : large.format(Number(sign))));
       }
       return isFormula(input) && decimalMark === ','

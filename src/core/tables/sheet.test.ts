@@ -67,6 +67,26 @@ describe('formulas', () => {
     '=alert(1)',
   ])('%s is malformed', (formula) => expect(shown(new Sheet({ ...DATA, Z9: formula }), 'Z9')).toBe('#ERROR'));
 
+  it.each(['$5', '12%', '3 kg', '(5)', '5 100 200', '007', '12345678901234567890'])(
+    '%s stays text, and is not dropped from a sum without a word',
+    (text) => {
+      const sheet = new Sheet({
+        A1: 'Q1 2026',
+        A2: '4',
+        A3: text,
+        B1: '=SUM(A1:A9)',
+        B2: '=COUNT(A1:A9)',
+        B3: '=SUM(A1:A2)',
+      });
+      expect(['A3', 'B1', 'B2', 'B3'].map((address) => shown(sheet, address))).toEqual([
+        text,
+        '#VALUE',
+        1,
+        4,
+      ]);
+    },
+  );
+
   it('reads the deepest formulas that fit in a cell', () => {
     const sheet = new Sheet({
       A1: '='.padEnd(MAX_INPUT_LENGTH, '('),
@@ -123,7 +143,7 @@ describe('recalculation', () => {
     const formula = fc
       .tuple(operand, fc.constantFrom(...'+-*/'), operand)
       .map((parts) => `=${parts.join('')}`);
-    const input = fc.oneof(number, formula, fc.constantFrom('', '', '', 'tea', '=('));
+    const input = fc.oneof(number, formula, fc.constantFrom('', '', '', 'tea', '$5', '=('));
     const edits = fc.array(fc.dictionary(address, input, { maxKeys: 3 }), { minLength: 20, maxLength: 40 });
     fc.assert(
       fc.property(edits, (steps) => {

@@ -1,4 +1,13 @@
-import { add, CYCLE, DIVISION_BY_ZERO, finite, isError, type CellError, type Value } from './values';
+import {
+  add,
+  CYCLE,
+  DIVISION_BY_ZERO,
+  finite,
+  isError,
+  isFigure,
+  type CellError,
+  type Value,
+} from './values';
 
 /** All that the five functions need to know about a set of cells. Text and empty cells are left out. */
 export class Totals {
@@ -7,6 +16,8 @@ export class Totals {
   min = Infinity;
   max = -Infinity;
   error: CellError | null = null;
+  /** Some text was left out that its writer will have meant as a number. */
+  missedFigure = false;
 
   clear(): void {
     this.sum = 0;
@@ -14,14 +25,17 @@ export class Totals {
     this.min = Infinity;
     this.max = -Infinity;
     this.error = null;
+    this.missedFigure = false;
   }
 
   include(value: Value): void {
     if (typeof value === 'number') this.fold(value, 1, value, value);
     else if (isError(value)) this.fail(value);
+    else if (value !== null && isFigure(value)) this.missedFigure = true;
   }
 
   merge(other: Totals): void {
+    this.missedFigure ||= other.missedFigure;
     if (other.error) this.fail(other.error);
     else this.fold(other.sum, other.count, other.min, other.max);
   }

@@ -26,10 +26,20 @@ export function isStoredNumber(input: string): boolean {
   return /^-?(\d+(\.\d*)?|\.\d+)$/.test(input);
 }
 
+/** Digits that a number would not keep, as in a phone or account number: a leading zero, or too many. */
+export function isCode(input: string): boolean {
+  return /^0\d+$/.test(input) || (/^\d{16,}$/.test(input) && !Number.isSafeInteger(Number(input)));
+}
+
+/** Text that begins like a number, such as `$5`, `12%` or `3 kg`. */
+export function isFigure(text: string): boolean {
+  return /^\P{L}*\p{Nd}/u.test(text);
+}
+
 /** The value of anything but a formula. */
 export function literalValue(input: string): Value {
   if (input === '') return null;
-  return isStoredNumber(input) ? finite(Number(input)) : input;
+  return isStoredNumber(input) && !isCode(input) ? finite(Number(input)) : input;
 }
 
 export function finite(result: number): number | CellError {
