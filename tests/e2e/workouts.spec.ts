@@ -1,5 +1,6 @@
 import { expect, test } from './harness';
-import { button, card } from './support/library';
+import { addFolder, button, card, choose } from './support/library';
+import { enterPassword, PASSWORD } from './support/lock';
 
 const path = '/library/workouts';
 
@@ -72,6 +73,27 @@ test('weigh-ins are listed by date, charted, changed and kept', async ({ launch 
 
   await app.restart(path);
   await page.getByRole('tab', { name: 'Weigh-ins' }).click();
-  await card(page, '5 Jan 2026').getByRole('button', { name: 'Delete' }).click();
+  await choose(page, '5 Jan 2026', 'Delete');
   await expect(page.getByRole('article')).toHaveText(['10 Feb 202669.8 kg']);
+});
+
+test('a weigh-in is counted, and is hidden once it is moved into a locked folder', async ({ launch }) => {
+  const app = await launch({ locale: 'en-GB', path });
+  const { page, workspace } = app;
+  const payload = { date: '2026-01-05', weightKg: 72 };
+  await workspace.items.create({ kind: 'weighIn', folderId: null, title: 'Weigh-in', payload });
+  await workspace.lock.setPassword(PASSWORD);
+  const folder = await addFolder(app, 'Private', null, 'workouts');
+  await workspace.lock.lock([folder.id]);
+  await expect(page.getByText('1 item', { exact: true })).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Weigh-ins' }).click();
+  await choose(page, '5 Jan 2026', 'Move');
+  await page.getByRole('dialog').getByRole('button', { name: 'Private, Locked' }).click();
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
+
+  await app.open(`${path}?folder=${folder.id}`);
+  await enterPassword(page);
+  await page.getByRole('tab', { name: 'Weigh-ins' }).click();
+  await expect(card(page, '5 Jan 2026')).toContainText('72 kg');
 });

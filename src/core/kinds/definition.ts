@@ -5,8 +5,8 @@ import type { Area } from './areas';
 export interface KindDefinition<Payload, Preview> {
   area: Area;
   schema: ZodType<Payload>;
-  /** Kept out of lists, counts and search, and read with `items.ofKind`. */
-  unlisted?: boolean;
+  /** Kept out of lists and search, and read with `items.ofKind`. Only `counted` ones add to their area's count. */
+  unlisted?: 'counted' | 'uncounted';
   /** What search finds, beside the title. */
   text(payload: Payload): string;
   /** What a card shows: small JSON, about 2 KB at most. */

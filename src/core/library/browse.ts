@@ -1,3 +1,4 @@
+import { KINDS } from '../kinds';
 import { AREAS, type Area } from '../kinds/areas';
 import type { RecordRow } from '../records/rows';
 import { stateOf, TOMBSTONE } from '../records/versions';
@@ -11,6 +12,12 @@ const OUTSIDE_LOCKED_FOLDERS = `(NOT protected OR NOT EXISTS
   (SELECT 1 FROM records AS folder WHERE folder.id = records.shown_in AND folder.protected))`;
 const IN_ALBUM = `seq IN (SELECT seq FROM records WHERE listed AND area = ? AND shown_in = ?
   UNION SELECT seq FROM album_members JOIN records USING (seq) WHERE album_id = ? AND listed AND NOT protected)`;
+
+const COUNTED_UNLISTED = Object.entries(KINDS).flatMap(([kind, { unlisted }]) =>
+  unlisted === 'counted' ? `'${kind}'` : [],
+);
+const COUNT = `SELECT (SELECT count(*) FROM records WHERE listed AND area = ?) +
+  (SELECT count(*) FROM records WHERE kind IN (${COUNTED_UNLISTED.join()}) AND area = ? AND trash % 3 = 0) AS count`;
 
 const SIZES = `
   SELECT iif(trash % 3 = 1, 'trash', area) AS place, total(
@@ -39,13 +46,7 @@ export function createBrowsing(window: AppWindow): Browsing {
   }
 
   return {
-    counts: async () =>
-      byArea(
-        (area) =>
-          database.get<{ count: number }>('SELECT count(*) AS count FROM records WHERE listed AND area = ?', [
-            area,
-          ])?.count ?? 0,
-      ),
+    counts: async () => byArea((area) => database.get<{ count: number }>(COUNT, [area, area])?.count ?? 0),
     recent: async (limit) =>
       pageOf(window, 'updated_at', 'listed AND NOT protected', [], { limit }).rows as ItemSummary[],
     async folders(area) {

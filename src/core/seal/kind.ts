@@ -3,7 +3,7 @@ import { signatureSchema } from './signature';
 
 export const signatureKind = defineKind({
   area: 'files',
-  unlisted: true,
+  unlisted: 'uncounted',
   schema: signatureSchema,
   text: () => '',
   preview: () => ({}),

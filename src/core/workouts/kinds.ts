@@ -23,7 +23,7 @@ export const weighInKind = defineKind({
   area: 'workouts',
   schema: z.object({ date: daySchema, weightKg: weightSchema.positive() }),
   // They have a tab of their own, and one a day would crowd out Home's recent items.
-  unlisted: true,
+  unlisted: 'counted',
   text: () => '',
   preview: (weighIn) => weighIn,
   attachmentIds: () => [],

@@ -19,7 +19,7 @@ import { useFolders } from './useFolders';
 interface MoveSheetProps {
   area: Area;
   entries: Entry[];
-  onMoved(): void;
+  onMoved?(): void;
   onClose(): void;
 }
 
@@ -38,7 +38,7 @@ export function MoveSheet({ area, entries, onMoved, onClose }: MoveSheetProps): 
       return;
     toast(t('library.moved'));
     onClose();
-    onMoved();
+    onMoved?.();
   }
 
   function destination(

@@ -1,15 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import { Plus, Trash2 } from 'lucide-react-native';
+import { FolderInput, Plus, Trash2 } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Blank, IconButton, Label, Sheetlet, Touchable, TouchName } from '@/components/ui';
+import { ActionMenu, Blank, Label, Sheetlet, Touchable, TouchName } from '@/components/ui';
 import type { Item } from '@/core/library/types';
 import { workspace } from '@/device/connection';
 import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
 import { CreateButton } from '../library/CreateButton';
 import { trashEntries } from '../library/entryCommands';
 import { LoadFailure } from '../library/LoadFailure';
+import { MoveSheet } from '../library/MoveSheet';
 import { useEntryTitle } from '../library/useEntryTitle';
 import { TrendChart } from './TrendChart';
 import { useMeasures } from './useMeasures';
@@ -25,6 +26,7 @@ export function WeighInList({ folderId }: { folderId: string | null }): ReactNod
   const { weight, day } = useMeasures();
   const titleOf = useEntryTitle();
   const [editing, setEditing] = useState<WeighIn | 'new' | null>(null);
+  const [moving, setMoving] = useState<WeighIn | null>(null);
   const query = useWorkspaceQuery(['weighIns'], () => workspace.items.ofKind('weighIn'));
   const rows = query.data
     ?.filter((item) => (folderId ? item.folderId === folderId : !item.protected))
@@ -53,11 +55,11 @@ export function WeighInList({ folderId }: { folderId: string | null }): ReactNod
           )}
           <Label variant="title">{weight(weightKg)}</Label>
         </Touchable>
-        <IconButton
-          icon={Trash2}
-          tone="soft"
-          label={t('common.delete')}
-          onPress={() => trashEntries([item])}
+        <ActionMenu
+          entries={[
+            { label: t('common.move'), icon: FolderInput, onPress: () => setMoving(item) },
+            { label: t('common.delete'), icon: Trash2, danger: true, onPress: () => trashEntries([item]) },
+          ]}
         />
       </Sheetlet>
     );
@@ -85,6 +87,9 @@ export function WeighInList({ folderId }: { folderId: string | null }): ReactNod
         labelled={rows?.length === 0}
         actions={[{ label: t('workouts.newWeighIn'), icon: Plus, run: () => setEditing('new') }]}
       />
+      {moving && (
+        <MoveSheet area="workouts" entries={[{ ...moving, preview: null }]} onClose={() => setMoving(null)} />
+      )}
       {editing && (
         <WeighInDialog
           item={editing === 'new' ? undefined : editing}
