@@ -46,13 +46,17 @@ test('search follows saves, even those that a kill left unindexed', async () => 
   expect(await titlesFound(device.workspace, 'after')).toEqual(['Song']);
 });
 
-test('what is erased leaves no word behind', async () => {
+// A few are wiped where they stand, and many by a rewrite of the index.
+test.each([1, 160])('erasing %i leaves no word behind, and the rest can be found', async (count) => {
   const { workspace, dataDir } = await openTestDevice();
-  const note = await addNote(workspace, 'Song', 'quillmarker');
-  expect(await titlesFound(workspace, 'quillmarker')).toEqual(['Song']);
-  await workspace.trash.add([note.id]);
+  await addNote(workspace, 'Kept', 'quiet harbour');
+  const ids = [];
+  while (ids.length < count) ids.push((await addNote(workspace, 'Song', 'xylomarker harbour')).id);
+  expect(await titlesFound(workspace, 'xylomarker')).toContain('Song');
+  await workspace.trash.add(ids);
   await workspace.trash.empty();
-  expect(filesHolding(dataDir, 'quillmarker')).toEqual([]);
+  expect(filesHolding(dataDir, 'xylomarker')).toEqual([]);
+  expect(await titlesFound(workspace, 'harbour')).toEqual(['Kept']);
 });
 
 test('whatever is typed is text, and finds the note that holds it', async () => {

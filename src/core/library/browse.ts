@@ -2,6 +2,7 @@ import { KINDS } from '../kinds';
 import { AREAS, type Area } from '../kinds/areas';
 import type { RecordRow } from '../records/rows';
 import { stateOf, TOMBSTONE } from '../records/versions';
+import { find } from '../search/find';
 import type { AppWindow } from '../workspace/appWindow';
 import { boundedLimit, entryOf, folderOf, pageOf, summaryOf } from './entries';
 import type { ItemSummary, LibraryApi, Page } from './types';
@@ -68,7 +69,7 @@ export function createBrowsing(window: AppWindow): Browsing {
       return row && stateOf(row) !== TOMBSTONE ? entryOf(row, window) : null;
     },
     async search({ text, area, limit }) {
-      const found = await device.search.find(text, area, boundedLimit(limit));
+      const found = await find(device, text, area, boundedLimit(limit));
       return found.map(({ row, title, snippet }) => ({ item: summaryOf(row, window), title, snippet }));
     },
     async storage() {

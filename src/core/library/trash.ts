@@ -51,6 +51,7 @@ export function createTrashApi(window: AppWindow): TrashApi {
     const erased = new Set<string | null>(rows.map(({ id }) => id));
     window.holds.dropWhere(({ itemId }) => erased.has(itemId));
     await device.blobs.collect();
+    await device.indexer.catchUp();
     // The log still holds the pages that were just wiped.
     ports.database.get('PRAGMA wal_checkpoint(TRUNCATE)');
   }

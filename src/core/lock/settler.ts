@@ -9,6 +9,7 @@ import type { Ports } from '../ports';
 import { metaOf, type RecordRow } from '../records/rows';
 import type { RecordStore } from '../records/store';
 import type { PlainContent, StoredAttachment } from '../records/types';
+import type { Indexer } from '../search/indexer';
 import type { Vaults } from './vaults';
 
 type Progress = (done: number, total: number) => void;
@@ -31,6 +32,7 @@ export class Settler {
     private readonly records: RecordStore,
     private readonly blobs: BlobStore,
     private readonly vaults: Vaults,
+    private readonly indexer: Indexer,
     private readonly windowHolds: () => Holds[],
   ) {}
 
@@ -68,7 +70,7 @@ export class Settler {
             failures.push(error);
             if (hasCode(error, 'core.damagedMedia')) this.dequeue(id);
           });
-        this.storeBatch(ids, conversions);
+        this.records.write(() => ids.forEach((id) => this.store(id, conversions)));
         await convertHolds();
         for (const { release } of conversions.values()) release();
         conversions.clear();
@@ -81,7 +83,7 @@ export class Settler {
       for (const { release } of conversions.values()) release();
     }
     await this.blobs.collect();
-    this.scrub();
+    await this.scrub();
     if (failures.length > 0) throw failures[0];
   }
 
@@ -107,17 +109,6 @@ export class Settler {
       if (Boolean(attachment.key) !== Boolean(found?.row.protected))
         await this.convert(attachment, conversions, advance);
     }
-  }
-
-  /** Wiping each item's terms from the index is slow, and the scrub that follows rewrites the index anyway. */
-  private storeBatch(ids: string[], conversions: Conversions): void {
-    const setSecureDelete = (on: number): void =>
-      this.ports.database.run(`INSERT INTO search (search, rank) VALUES ('secure-delete', ${on})`);
-    this.records.write(() => {
-      setSecureDelete(0);
-      for (const id of ids) this.store(id, conversions);
-      setSecureDelete(1);
-    });
   }
 
   /** Read afresh, since it may have been saved again while its blobs were converted. */
@@ -183,9 +174,11 @@ export class Settler {
   }
 
   /** `secure_delete` misses stale copies that page splits leave, and the log keeps old pages. */
-  private scrub(): void {
+  private async scrub(): Promise<void> {
     if (!this.records.needsScrub.get()) return;
-    this.ports.database.exec("INSERT INTO search (search) VALUES ('optimize'); VACUUM;");
+    // Asked again at the end, since another item may have been locked meanwhile.
+    while (this.indexer.isBehind()) await this.indexer.catchUp();
+    this.ports.database.exec('VACUUM');
     this.ports.database.get('PRAGMA wal_checkpoint(TRUNCATE)');
     this.records.needsScrub.set(false);
   }

@@ -103,8 +103,7 @@ export class RecordTable {
       database.run('DELETE FROM contents WHERE seq = ?', [seq]);
     }
 
-    if (plain) database.run('INSERT OR IGNORE INTO unindexed VALUES (?)', [seq]);
-    else database.run('DELETE FROM search WHERE rowid = ?', [seq]);
+    database.run('INSERT OR IGNORE INTO unindexed VALUES (?)', [seq]);
 
     database.run('DELETE FROM album_members WHERE seq = ?', [seq]);
     for (const albumId of plain ? albumIds : []) {

@@ -9,7 +9,7 @@ import { BlobStore, UPLOADS_FOLDER } from '../media/blobs';
 import { stageInterrupted, unstage, type UploadRow } from '../media/staging';
 import type { Ports, Stop } from '../ports';
 import { RecordStore } from '../records/store';
-import { SearchIndex } from '../search/searchIndex';
+import { Indexer } from '../search/indexer';
 import { AppWindow } from './appWindow';
 import type { WorkspaceEvent } from './events';
 import type { Device, Service } from './service';
@@ -25,7 +25,7 @@ export class LocalDevice implements Device {
   readonly records: RecordStore;
   readonly blobs: BlobStore;
   readonly settler: Settler;
-  readonly search: SearchIndex;
+  readonly indexer: Indexer;
   readonly password: Password;
   readonly windows = new Set<AppWindow>();
   /** Uploads that a window still owns, and which therefore need no recovery. */
@@ -41,10 +41,10 @@ export class LocalDevice implements Device {
     this.vaults = new Vaults(ports.database, ports.crypto);
     this.records = new RecordStore(ports, this.vaults, (ids) => this.afterWrite(ids));
     this.blobs = new BlobStore(ports);
-    this.settler = new Settler(ports, this.records, this.blobs, this.vaults, () =>
+    this.indexer = new Indexer(ports);
+    this.settler = new Settler(ports, this.records, this.blobs, this.vaults, this.indexer, () =>
       [...this.windows].map(({ holds }) => holds),
     );
-    this.search = new SearchIndex(ports);
     this.password = new Password(ports, this.vaults);
   }
 
@@ -68,7 +68,7 @@ export class LocalDevice implements Device {
   resume(): void {
     this.inBackground(() => this.recoverUploads());
     this.inBackground(() => this.settler.settle());
-    this.later('index', INDEX_AFTER_MS, () => this.search.catchUp());
+    this.later('index', INDEX_AFTER_MS, () => this.indexer.catchUp());
     this.expireFrom(0);
   }
 
@@ -117,7 +117,7 @@ export class LocalDevice implements Device {
     this.emit({ type: 'records', ids });
     for (const window of this.windows) this.inBackground(() => window.withdrawUnreadable(ids));
     if (!this.timers.has('settle')) this.later('settle', SETTLE_AFTER_MS, () => this.settler.settle());
-    this.later('index', INDEX_AFTER_MS, () => this.search.catchUp());
+    this.later('index', INDEX_AFTER_MS, () => this.indexer.catchUp());
   }
 
   private expireFrom(delayMs: number): void {
