@@ -9,8 +9,8 @@ const CHECKS = [
   'knip',
   'test:core',
   'test:phone',
-  'test:e2e',
   'test:bundles',
+  'test:e2e',
 ];
 
 install();
