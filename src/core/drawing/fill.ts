@@ -2,7 +2,7 @@ import { contours } from 'd3-contour';
 import { strokePolygons } from './outline';
 import { clamp, thin, toFlat, type Point } from './points';
 import { scanPolygons } from './scanlines';
-import type { Drawing, Stroke } from './schema';
+import { MAX_SIDE, type Drawing, type Stroke } from './schema';
 
 /*
  * A flood fill that stays a vector. The page is rasterised at one cell a unit, the area around the point is
@@ -11,15 +11,32 @@ import type { Drawing, Stroke } from './schema';
  * cover: the lines around it stay on top, hiding its stepped edge and keeping their own smooth one.
  */
 
+/** Colouring a picture takes one fill after another over the same strokes. */
+const knownRuns = new WeakMap<Stroke, Int16Array>();
+
+/** The cells that a stroke covers, whatever the page: a row, a first column and an end, and so on. */
+function runsOf(stroke: Stroke): Int16Array {
+  let runs = knownRuns.get(stroke);
+  if (!runs) {
+    const found: number[] = [];
+    scanPolygons(strokePolygons(stroke), MAX_SIDE, 1, (row, from, to) =>
+      found.push(row, Math.ceil(from - 0.5), Math.ceil(to - 0.5)),
+    );
+    knownRuns.set(stroke, (runs = Int16Array.from(found)));
+  }
+  return runs;
+}
+
 /** For each cell, how many strokes there are up to and including the topmost one that covers it. */
 function depthMap({ width, height, strokes }: Drawing): Uint32Array {
   const depths = new Uint32Array(width * height);
-  const cell = (x: number): number => clamp(Math.ceil(x - 0.5), 0, width);
-  strokes.forEach((stroke, at) =>
-    scanPolygons(strokePolygons(stroke), height, 1, (row, from, to) =>
-      depths.fill(at + 1, row * width + cell(from), row * width + cell(to)),
-    ),
-  );
+  strokes.forEach((stroke, index) => {
+    const runs = runsOf(stroke);
+    for (let at = 0; at < runs.length; at += 3) {
+      const row = runs[at]! * width;
+      depths.fill(index + 1, row + clamp(runs[at + 1]!, 0, width), row + clamp(runs[at + 2]!, 0, width));
+    }
+  });
   return depths;
 }
 

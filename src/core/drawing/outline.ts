@@ -96,10 +96,12 @@ export function centreLines(stroke: Stroke): Point[][] {
 
 /** Chaikin's corner cutting, which closes in on the spline that `strokePath` draws. */
 function cutCorners(ring: Point[]): Point[] {
-  return ring.flatMap((point, at) => {
+  const cut: Point[] = [];
+  ring.forEach((point, at) => {
     const next = ring[(at + 1) % ring.length]!;
-    return [between(point, next, 0.25), between(point, next, 0.75)];
+    cut.push(between(point, next, 0.25), between(point, next, 0.75));
   });
+  return cut;
 }
 
 export function strokePolygons(stroke: Stroke): Point[][] {

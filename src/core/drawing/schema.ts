@@ -7,7 +7,7 @@ export type Tool = (typeof TOOLS)[number];
 export const INKS = ['ink', 'red', 'orange', 'yellow', 'green', 'blue', 'violet', 'grey'] as const;
 export type Ink = (typeof INKS)[number];
 
-const MAX_SIDE = 2000;
+export const MAX_SIDE = 2000;
 
 /** x, y, x, y… A stroke may run off the page, but not far. */
 const pointsSchema = z
