@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { expect, test } from '../e2e/harness';
-import { button, choose, pixelSize, saved } from '../e2e/support/media';
+import { button, choose, importInto, pixelSize, saved, upload } from '../e2e/support/media';
 import { importSample, sampleBytes, samplePath } from './support';
 
 test.use({ appOptions: { path: null } });
@@ -72,3 +72,17 @@ for (const [name, check] of Object.entries(SAMPLES)) {
     check(await look(page.getByRole('application').locator('img')));
   });
 }
+
+test('a HEIC that is cut short is named, and the whole one beside it arrives', async ({ app }) => {
+  const whole = sampleBytes('images/PHONE.HEIC');
+  await app.open('/library/images');
+  await importInto(app.page, [
+    upload('header.heic', whole.subarray(0, 64)),
+    upload('half.heic', whole.subarray(0, whole.length / 2)),
+    upload('whole.heic', whole),
+  ]);
+  const report = app.page.getByRole('dialog', { name: 'Not imported' });
+  await expect(report).toContainText(/header\.heic.*half\.heic/);
+  await button(report, 'Close').click();
+  await expect(app.page.getByRole('article')).toHaveText(['whole.heic']);
+});

@@ -1,18 +1,12 @@
-/** Chromium has no HEIC decoder, so libheif is fetched from the app's own files on first need. */
-export async function decodeHeif(bytes: Uint8Array): Promise<ImageData> {
-  const { default: libheif } = await import('libheif-js/wasm-bundle');
-  const decoder = new libheif.HeifDecoder();
-  const images = decoder.decode(bytes);
-  try {
-    const image = images.find((each) => each.is_primary()) ?? images[0];
-    if (!image) throw new Error('The file holds no image');
-    const pixels = await new Promise<ImageData | null>((resolve) =>
-      image.display(new ImageData(image.get_width(), image.get_height()), resolve),
-    );
-    if (!pixels) throw new Error('The image is damaged');
-    return pixels;
-  } finally {
-    images.forEach((image) => image.free());
-    libheif.heif_context_free(decoder.decoder);
-  }
+/** Chromium has no HEIC decoder. libheif takes a second or more for a photo, so it runs beside the window. */
+export function decodeHeif(bytes: Uint8Array): Promise<ImageData> {
+  const worker = new Worker(new URL('./heifWorker.web', window.location.href));
+  return new Promise<ImageData>((resolve, reject) => {
+    worker.onmessage = ({ data }: MessageEvent<ImageData>) => resolve(data);
+    worker.onerror = (event) => {
+      event.preventDefault();
+      reject(new Error(event.message));
+    };
+    worker.postMessage(bytes);
+  }).finally(() => worker.terminate());
 }

@@ -5,12 +5,10 @@ declare module 'libheif-js/wasm-bundle' {
     get_height(): number;
     is_primary(): boolean;
     display(target: ImageData, done: (filled: ImageData | null) => void): void;
-    free(): void;
   }
 
   const libheif: {
-    HeifDecoder: new () => { decoder: unknown; decode(bytes: Uint8Array): HeifImage[] };
-    heif_context_free(context: unknown): void;
+    HeifDecoder: new () => { decode(bytes: Uint8Array): HeifImage[] };
   };
   export default libheif;
 }
