@@ -63,12 +63,16 @@ const OUTFITS: Outfit[] = [
   { language: 'ar', typeface: 'rubik' },
 ];
 
+/** Home shows the date and a greeting. These are the longest: a Wednesday in September, after noon. */
+const LONGEST_MOMENT = new Date(2027, 8, 22, 15);
+
 for (const textSize of [100, 200]) {
   test(`no typeface clips on Home, Library or the editor, 320 px wide at ${textSize}% text`, async ({
     launch,
   }) => {
     test.setTimeout(300_000);
-    const app = await launch({ size: 'phone', path: null, reducedMotion: 'reduce' });
+    const clockOffsetMs = LONGEST_MOMENT.getTime() - Date.now();
+    const app = await launch({ size: 'phone', path: null, reducedMotion: 'reduce', clockOffsetMs });
     const { page } = app;
     await page.setViewportSize({ width: 320, height: 640 });
     const browser = await page.context().newCDPSession(page);
@@ -77,8 +81,8 @@ for (const textSize of [100, 200]) {
     await addNote(app, 'Harbour song', 'The ropes remember every tide');
 
     const outfitsByFault = new Map<string, string[]>();
-    async function inspect(screen: string) {
-      for (const outfit of OUTFITS) {
+    async function inspect(screen: string, outfits = OUTFITS) {
+      for (const outfit of outfits) {
         // Pastel's cards have the thickest edge, and so the least room.
         await dress(app, { ...outfit, theme: 'pastel' });
         for (const fault of (await page.evaluate(clippedText)).map((each) => `${screen}: ${each}`)) {
@@ -91,6 +95,11 @@ for (const textSize of [100, 200]) {
     await app.open('/');
     await card(page, 'Harbour song').waitFor();
     await inspect('Home');
+    // Dutch greets in one long word.
+    await inspect(
+      'Home',
+      TYPEFACE_IDS.map((typeface) => ({ language: 'nl', typeface })),
+    );
     await expect(page.getByRole('searchbox')).toHaveCSS('font-size', `${(16 * textSize) / 100}px`);
     await app.open('/library/notes');
     await card(page, 'Harbour song').waitFor();

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useWholeWordSize } from '@/theme/typefaces/useWholeWordSize';
 import { webProps } from '../primitives/webProps';
 import { Label, TitleStroke } from '../themed';
 
@@ -9,17 +10,23 @@ const LEVELS = {
 } as const;
 
 /** A title over the theme's stroke, which is never longer than the words. */
-export function Heading({ level, children }: { level: keyof typeof LEVELS; children: ReactNode }): ReactNode {
+export function Heading({ level, children }: { level: keyof typeof LEVELS; children: string }): ReactNode {
   const { variant, strokeWidth } = LEVELS[level];
   const [textWidth, setTextWidth] = useState<number>(strokeWidth);
+  const [room, setRoom] = useState(Infinity);
+  const size = useWholeWordSize(variant, children, room);
   return (
-    <View className="items-start">
+    <View
+      className="items-start"
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || Infinity)}
+    >
       <Label
         role="heading"
         variant={variant}
         numberOfLines={2}
         userText
         className="max-w-full"
+        style={size}
         onLayout={({ nativeEvent }) => setTextWidth(nativeEvent.layout.width || strokeWidth)}
         {...webProps({ 'aria-level': level })}
       >
@@ -30,7 +37,7 @@ export function Heading({ level, children }: { level: keyof typeof LEVELS; child
   );
 }
 
-export function SectionHeading({ children }: { children: ReactNode }): ReactNode {
+export function SectionHeading({ children }: { children: string }): ReactNode {
   return (
     <View className="px-1.5 pt-2">
       <Heading level={2}>{children}</Heading>
