@@ -1,8 +1,9 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import type { Browser, BrowserContext, Page } from '@playwright/test';
+import type { Browser, BrowserContext, Page, WebSocket } from '@playwright/test';
 import type { Settings } from '@/core/settings/types';
+import { rpcOptions } from '@/platform/shared/rpc';
 import { SIZES } from './browser';
 import { type Conditions, type Desktop, startDesktop } from './desktop';
 
@@ -28,6 +29,7 @@ export class App {
   /** The same page for the app's whole life, restarts included. */
   page!: Page;
   private context!: BrowserContext;
+  private socket!: WebSocket;
   private desktop!: Desktop;
   private conditions: Conditions = { clockOffsetMs: 0, freeBytes: null };
   private problems: string[] = [];
@@ -53,6 +55,7 @@ export class App {
     ]);
     app.watch();
     [app.page] = await Promise.all([app.context.newPage(), app.start()]);
+    app.page.on('websocket', (socket) => (app.socket = socket));
     if (options.clockOffsetMs) await app.advanceClock(0);
     await app.workspace.settings.update({ firstLaunchDone: !options.firstLaunch, ...options.settings });
     if (route !== null) await app.open(route);
@@ -110,13 +113,15 @@ export class App {
     await this.desktop.apply(this.conditions);
   }
 
-  /** Sends the window to the background, or brings it back. */
+  /** Sends the window to the background, or brings it back, and waits until the core has heard. */
   async setHidden(hidden: boolean) {
+    const heard = this.answered(hidden ? 'away' : 'back');
     await this.page.evaluate(`
       Object.defineProperty(document, 'visibilityState', { value: '${hidden ? 'hidden' : 'visible'}', configurable: true });
       Object.defineProperty(document, 'hidden', { value: ${hidden}, configurable: true });
       document.dispatchEvent(new Event('visibilitychange'));
     `);
+    await heard;
   }
 
   /** Uncaught errors, refusals by the content policy and requests beyond loopback. Any left untaken fails the test. */
@@ -128,6 +133,16 @@ export class App {
     await this.context.close();
     await this.kill();
     fs.rmSync(this.dataDir, { recursive: true, force: true });
+  }
+
+  /** Resolves once the core has answered the page's next call of `method`. */
+  private async answered(method: string) {
+    const read = ({ payload }) => rpcOptions.deserialize(payload) as { i?: string; a?: unknown[] };
+    const calls = new Set<string>();
+    const note = (frame) => read(frame).a?.[1] === method && calls.add(read(frame).i);
+    this.socket.on('framesent', note);
+    await this.socket.waitForEvent('framereceived', (frame) => calls.has(read(frame).i));
+    this.socket.off('framesent', note);
   }
 
   private async start() {
