@@ -101,6 +101,7 @@ test('a damaged, foreign or newer file is refused with its cause, and changes no
     [edited(picture, () => 'another picture'), 'damaged'],
     [edited('records.jsonl', (text) => `${text}{"id": "../x"}\n`), 'damaged'],
     [edited('backup.json', (text) => text.replace('"version": 1', '"version": 2')), 'newer'],
+    [zipSync({ March: files, April: files }, { level: 0 }), 'foreign'],
     [withPassword, 'repacked'],
     [zipSync({ 'word/document.xml': strToU8('<x/>') }), 'foreign'],
     [Buffer.from('plain text'), 'foreign'],

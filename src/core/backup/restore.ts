@@ -29,9 +29,11 @@ export async function restoreBackup(
 ): Promise<RestoreResult> {
   const entries = await readZip(file);
   // Unpacking and packing again puts everything in a folder.
-  const root = [...entries.keys()]
-    .find((name) => `/${name}`.endsWith(`/${MANIFEST_ENTRY}`))
-    ?.slice(0, -MANIFEST_ENTRY.length);
+  const [root, secondRoot] = [...entries.keys()]
+    .filter((name) => `/${name}`.endsWith(`/${MANIFEST_ENTRY}`))
+    .map((name) => name.slice(0, -MANIFEST_ENTRY.length));
+  // Of two backups in one archive, one would be passed over unseen.
+  if (secondRoot !== undefined) throw new AppError('backup.foreign');
   const manifestEntry = entries.get(`${root}${MANIFEST_ENTRY}`);
   if (!manifestEntry || manifestEntry.size > MAX_MANIFEST) throw new AppError('backup.foreign');
   const manifest = await textOf(manifestEntry);

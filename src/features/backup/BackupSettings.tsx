@@ -1,5 +1,5 @@
 import { ArchiveRestore, Save } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { Button, ListRow, Notice, ProgressBar } from '@/components/ui';
@@ -7,6 +7,7 @@ import { confirm, errorMessage, toast } from '@/components/ui/feedback';
 import { restoreBackup } from '@/core/backup/restore';
 import type { BackupGaps } from '@/core/backup/types';
 import { AppError, hasCode } from '@/core/errors';
+import { dayOf } from '@/core/workouts/days';
 import { subscribe, workspace } from '@/device/connection';
 import { holdClose } from '@/device/lifecycle';
 import { pickFiles } from '@/device/pickers';
@@ -34,6 +35,11 @@ export function BackupSettings(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { running, outcome, gaps } = useBackup();
+  const hasLeft = useRef(false);
+  useEffect(() => {
+    hasLeft.current = false;
+    return () => void (hasLeft.current = true);
+  }, []);
 
   async function save(): Promise<void> {
     const show = (progress: number): void => setRunning({ task: 'export', progress });
@@ -43,11 +49,11 @@ export function BackupSettings(): ReactNode {
       if (event.type !== 'backedUp') return;
       stop();
       useBackup.setState({ gaps: event.gaps });
-      if (event.gaps) toast(t('backup.unreadable', { count: event.gaps.files }));
+      if (event.gaps && hasLeft.current) toast(t('backup.unreadable', { count: event.gaps.files }));
     });
     const url = await followJob((jobId) => workspace.backup.export(jobId), show);
     await shareUrl(url, {
-      name: `Creative Notes ${new Date().toLocaleDateString('sv')}.zip`,
+      name: `Creative Notes ${dayOf(new Date())}.zip`,
       mime: 'application/zip',
     });
   }
