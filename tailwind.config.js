@@ -10,6 +10,8 @@ module.exports = {
   content: ['./app/**/*.{ts,tsx}', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element carries fifty unused variables, which each change of style works out again.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     // Replaces Tailwind's own palette, so that no class can name a colour outside the theme.
     colors: { transparent: 'transparent', ...variables('color', COLORS) },

@@ -1,9 +1,10 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
-import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { memo, startTransition, useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { Platform, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { useShallow } from 'zustand/react/shallow';
 import { useTextStyle } from '@/components/ui/themed';
 import { dressWindow, setWindowLanguage, textScale } from '@/device/appearance';
 import { i18n, loadLanguage } from '@/i18n';
@@ -16,15 +17,17 @@ import { THEMES } from '@/theme/themes';
 import { loadFaces } from '@/theme/typefaces/fonts';
 import { interfaceFaces } from '@/theme/typefaces/lettering';
 import { themeVariables } from '@/theme/variables';
-import { useChoices, type Choices } from './useChoices';
+import { ChoicesContext, choicesFrom, type Choices } from './useChoices';
 import { useReducedMotion } from './useReducedMotion';
 
 void preventAutoHideAsync();
 
 /** The choices whose fonts and strings have arrived, so that a switch happens in one frame. */
 function useReadyChoices(): Choices | null {
-  const choices = useChoices();
-  const hasSettings = useDeviceSettings((settings) => settings !== null);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const choices = useDeviceSettings(
+    useShallow((settings) => settings && choicesFrom(settings, systemScheme)),
+  );
   const [ready, setReady] = useState<Choices | null>(null);
 
   // Where the workspace cannot be read the app still has to be drawn, for its screens to say why.
@@ -37,19 +40,21 @@ function useReadyChoices(): Choices | null {
   );
 
   useEffect(() => {
-    if (!hasSettings) return;
+    if (!choices) return;
     let isCurrent = true;
     const { typeface, language } = choices;
     const faces = interfaceFaces({ typeface, script: LANGUAGES[language].script });
     void Promise.allSettled([loadFaces(faces), loadLanguage(language)]).then(() => {
       if (!isCurrent) return;
-      if (i18n.language !== language) void i18n.changeLanguage(language);
+      // Every screen is drawn again, which a transition does in slices. New strings cannot wait for one.
+      if (i18n.language === language) return startTransition(() => setReady(choices));
+      void i18n.changeLanguage(language);
       setReady(choices);
     });
     return () => {
       isCurrent = false;
     };
-  }, [choices, hasSettings]);
+  }, [choices]);
 
   return ready;
 }
@@ -71,7 +76,13 @@ function Surface({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function ChosenLook({ choices, children }: { choices: Choices; children: ReactNode }): ReactNode {
+const ChosenLook = memo(function ChosenLook({
+  choices,
+  children,
+}: {
+  choices: Choices;
+  children: ReactNode;
+}): ReactNode {
   const { themeId, typeface, language, followsSystem } = choices;
   const isStill = useReducedMotion();
   const [scale] = useState(textScale);
@@ -89,11 +100,13 @@ function ChosenLook({ choices, children }: { choices: Choices; children: ReactNo
   useEffect(() => hide(), []);
 
   return (
-    <LookContext value={look}>
-      <Surface>{children}</Surface>
-    </LookContext>
+    <ChoicesContext value={choices}>
+      <LookContext value={look}>
+        <Surface>{children}</Surface>
+      </LookContext>
+    </ChoicesContext>
   );
-}
+});
 
 /** Draws nothing until the user's theme, typeface and language are at hand, and never remounts its children. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {

@@ -6,14 +6,15 @@ import { AREA_ICONS } from '@/components/ui/themed/areaIcons';
 import { LookContext, type Look } from '@/theme/look';
 import type { Script } from '@/theme/typefaces/scripts';
 import type { Theme } from '@/theme/types';
+import { Waveform } from '../recordings/Waveform';
 
 const HEIGHT = 232;
 const SHOWN_AREAS = ['notes', 'recordings', 'music'] as const;
-const BARS = [8, 14, 22, 12, 26, 18, 9, 20, 24, 13, 7, 16, 21, 10];
-const PLAYED_BARS = 6;
+const PEAKS = [1, 3, 7, 2, 10, 5, 1, 6, 9, 3, 1, 4, 7, 2, 5, 8, 2, 1, 4, 6, 3, 9, 4, 1, 2, 5, 1].map(
+  (level) => level / 10,
+);
 
 function SampleHome({ theme, name }: { theme: Theme; name: string }): ReactNode {
-  const { waveform } = theme.content;
   return (
     <Backdrop scale={0.75}>
       <View className="flex-1 gap-3 p-4">
@@ -31,18 +32,8 @@ function SampleHome({ theme, name }: { theme: Theme; name: string }): ReactNode 
           ))}
         </View>
         <View className="flex-row gap-3">
-          <Sheetlet seed={name} className="h-14 flex-1 flex-row items-center justify-between px-4">
-            {BARS.map((height, index) => (
-              <View
-                key={index}
-                style={{
-                  width: 4,
-                  height,
-                  borderRadius: Math.min(2, theme.radii.chip),
-                  backgroundColor: index < PLAYED_BARS ? waveform.played : waveform.unplayed,
-                }}
-              />
-            ))}
+          <Sheetlet seed={name} className="h-14 flex-1 justify-center px-4">
+            <Waveform peaks={PEAKS} height={30} bold={[0, 0.45]} />
           </Sheetlet>
           <View
             className="h-14 w-14 items-center justify-center"

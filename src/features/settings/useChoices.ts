@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import type { Settings } from '@/core/settings/types';
 import { deviceLanguages } from '@/i18n/deviceLanguages';
 import { matchLanguage, type Language } from '@/i18n/languages';
-import { useDeviceSettings } from '@/stores/settings';
+import { DEFAULT_SETTINGS } from '@/stores/settings';
 import { pickThemeId, THEMES, type ThemeId } from '@/theme/themes';
 import { isTypefaceId, type TypefaceId } from '@/theme/typefaces/catalogue';
 
@@ -15,18 +15,23 @@ export interface Choices {
 }
 
 /** The settings, with what the user has left open filled in from the theme and the device. */
+export function choicesFrom(
+  { theme, typeface, language }: Settings,
+  systemScheme: 'light' | 'dark',
+): Choices {
+  const themeId = pickThemeId(theme, systemScheme);
+  return {
+    themeId,
+    typeface: isTypefaceId(typeface) ? typeface : THEMES[themeId].typeface,
+    language: matchLanguage([language ?? '', ...deviceLanguages()]),
+    followsSystem: theme !== themeId,
+    followsTheme: !isTypefaceId(typeface),
+  };
+}
+
+export const ChoicesContext = createContext<Choices>(choicesFrom(DEFAULT_SETTINGS, 'light'));
+
+/** The choices on show. They change with the look, so that a picker is drawn once for each switch. */
 export function useChoices(): Choices {
-  const settings = useDeviceSettings();
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { theme = null, typeface = null, language = null } = settings ?? {};
-  return useMemo(() => {
-    const themeId = pickThemeId(theme, systemScheme);
-    return {
-      themeId,
-      typeface: isTypefaceId(typeface) ? typeface : THEMES[themeId].typeface,
-      language: matchLanguage([language ?? '', ...deviceLanguages()]),
-      followsSystem: theme !== themeId,
-      followsTheme: !isTypefaceId(typeface),
-    };
-  }, [theme, typeface, language, systemScheme]);
+  return use(ChoicesContext);
 }
