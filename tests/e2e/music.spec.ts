@@ -90,3 +90,28 @@ test('the step grid runs left to right in a right-to-left language', async ({ la
   );
   expect(second.x).toBeGreaterThan(first.x);
 });
+
+test('every step fits a thumb and the window, however narrow', async ({ launch }) => {
+  // Pastel's cards have the thickest edge, and so the least room.
+  const app = await launch({ size: 'phone', settings: { theme: 'pastel' }, path: '/library/music' });
+  await button(app.page, 'New sequence').click();
+  for (const [width, rows] of [
+    [320, 4],
+    [360, 2],
+    [375, 2],
+    [382, 2],
+    [820, 2],
+    [854, 1],
+  ]) {
+    await app.page.setViewportSize({ width, height: 800 });
+    const layout = () =>
+      app.page.getByRole('checkbox', { name: /^Kick/ }).evaluateAll((steps) => {
+        const boxes = steps.map((step) => step.getBoundingClientRect());
+        return {
+          rows: new Set(boxes.map(({ top }) => top)).size,
+          fit: boxes.every(({ width, left, right }) => width >= 44 && left >= 0 && right <= innerWidth),
+        };
+      });
+    await expect.poll(layout, `at ${width} px`).toEqual({ rows, fit: true });
+  }
+});

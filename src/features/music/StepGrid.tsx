@@ -1,6 +1,6 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Label, Sheetlet, Touchable } from '@/components/ui';
 import { Unmirrored } from '@/components/ui/layout/Unmirrored';
 import { STEPS_PER_BAR, STEPS_PER_BEAT, type Drum, type Sequence } from '@/core/music/sequence';
@@ -8,19 +8,32 @@ import { tap } from '@/device/haptics';
 import { useFormat } from '@/i18n/useFormat';
 import { useThemeTokens } from '@/theme';
 
-/** A name and 16 steps of 44 points. Below it, each track folds into two rows of eight. */
-const ONE_ROW_WIDTH = 120 + STEPS_PER_BAR * 44;
+const STEP_SIZE = 44;
+const NAME_WIDTH = 120;
+/** The grid reaches into the screen's gutters, as far as this from the window's edge. */
+const WINDOW_MARGIN = 4;
+/** The card's least margin, its padding and its thickest edge, on both sides. */
+const CARD_INSET = 22;
+
+/** The most steps in a row that leave each a thumb's size. The card gives way before half a bar has to. */
+function gridLayout(width: number): { perRow: number; onCard: boolean } {
+  const half = STEPS_PER_BAR / 2;
+  const fits = (steps: number, beside: number): boolean => steps * STEP_SIZE + beside <= width;
+  if (fits(STEPS_PER_BAR, CARD_INSET + NAME_WIDTH)) return { perRow: STEPS_PER_BAR, onCard: true };
+  if (fits(half, 0)) return { perRow: half, onCard: fits(half, CARD_INSET) };
+  return { perRow: STEPS_PER_BEAT, onCard: true };
+}
 
 interface StepProps {
   drum: Drum;
   index: number;
   on: boolean;
   heard: boolean;
-  folded: boolean;
+  perRow: number;
   onToggle(drum: Drum, index: number): void;
 }
 
-const Step = memo(function Step({ drum, index, on, heard, folded, onToggle }: StepProps): ReactNode {
+const Step = memo(function Step({ drum, index, on, heard, perRow, onToggle }: StepProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { content, radii } = useThemeTokens();
@@ -32,7 +45,7 @@ const Step = memo(function Step({ drum, index, on, heard, folded, onToggle }: St
       label={t('music.step', { drum: t(`music.drumNames.${drum}`), number: format.number(index + 1) })}
       selected={on}
       className="h-11 p-0.5"
-      style={{ width: folded ? '12.5%' : '6.25%' }}
+      style={{ width: `${100 / perRow}%` }}
       onPress={() => {
         tap();
         onToggle(drum, index);
@@ -74,39 +87,49 @@ interface StepGridProps {
 
 export function StepGrid({ tracks, heardStep, onToggle }: StepGridProps): ReactNode {
   const { t } = useTranslation();
-  const [folded, setFolded] = useState(true);
-  return (
-    <Sheetlet className="-mx-2.5 px-2 py-3">
-      <Unmirrored
-        className={folded ? 'gap-3' : 'gap-1'}
-        onLayout={({ nativeEvent }) => setFolded(nativeEvent.layout.width < ONE_ROW_WIDTH)}
-      >
-        {tracks.map(({ sample, steps }) => (
+  const windowWidth = useWindowDimensions().width;
+  const [width, setWidth] = useState(windowWidth - 2 * WINDOW_MARGIN);
+  const { perRow, onCard } = gridLayout(width);
+  const isNameAbove = perRow === STEPS_PER_BAR / 2;
+  const grid = (
+    <Unmirrored className={perRow === STEPS_PER_BAR ? 'gap-1' : 'gap-3'}>
+      {tracks.map(({ sample, steps }) => (
+        <View
+          key={sample}
+          role="group"
+          aria-label={t(`music.drumNames.${sample}`)}
+          className={isNameAbove ? 'gap-1' : 'flex-row'}
+        >
+          <Label variant="label" className={isNameAbove ? 'px-1' : 'shrink basis-[120px] px-2 pt-3'}>
+            {t(`music.drumNames.${sample}`)}
+          </Label>
           <View
-            key={sample}
-            role="group"
-            aria-label={t(`music.drumNames.${sample}`)}
-            className={folded ? 'gap-1' : 'flex-row items-center'}
+            className={`flex-row flex-wrap ${isNameAbove ? '' : 'flex-1'}`}
+            style={{ minWidth: perRow * STEP_SIZE }}
           >
-            <Label variant="label" className={folded ? 'px-1' : 'w-[120px] px-2'}>
-              {t(`music.drumNames.${sample}`)}
-            </Label>
-            <View className={`flex-row flex-wrap ${folded ? '' : 'flex-1'}`}>
-              {steps.map((on, index) => (
-                <Step
-                  key={index}
-                  drum={sample}
-                  index={index}
-                  on={on}
-                  heard={heardStep !== null && heardStep % STEPS_PER_BAR === index}
-                  folded={folded}
-                  onToggle={onToggle}
-                />
-              ))}
-            </View>
+            {steps.map((on, index) => (
+              <Step
+                key={index}
+                drum={sample}
+                index={index}
+                on={on}
+                heard={heardStep !== null && heardStep % STEPS_PER_BAR === index}
+                perRow={perRow}
+                onToggle={onToggle}
+              />
+            ))}
           </View>
-        ))}
-      </Unmirrored>
-    </Sheetlet>
+        </View>
+      ))}
+    </Unmirrored>
+  );
+  return (
+    <View className="-mx-3.5" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {onCard ? (
+        <Sheetlet className={`px-1 py-3 ${perRow === STEPS_PER_BAR ? 'mx-3.5' : 'mx-1'}`}>{grid}</Sheetlet>
+      ) : (
+        grid
+      )}
+    </View>
   );
 }

@@ -1,8 +1,8 @@
-import { Check, Play, Repeat, Square } from 'lucide-react-native';
+import { Play, Repeat, Square } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Pill, NumberField } from '@/components/ui';
+import { Button, IconButton, NumberField } from '@/components/ui';
 import { MAX_BPM, MIN_BPM } from '@/core/music/sequence';
 import type { Transport } from './useTransport';
 
@@ -23,14 +23,9 @@ export function TransportBar({ transport, bpm, onBpm }: TransportBarProps): Reac
         label={t(playing ? 'common.stop' : 'common.play')}
         onPress={() => setPlaying(!playing)}
       />
-      <Pill
-        icon={loop ? Check : Repeat}
-        label={t('music.loop')}
-        selected={loop}
-        onPress={() => setLoop(!loop)}
-      />
+      <IconButton icon={Repeat} label={t('music.loop')} selected={loop} onPress={() => setLoop(!loop)} />
       <NumberField
-        className="ms-auto w-28"
+        className="ms-auto w-24"
         label={t('music.tempo')}
         value={bpm}
         min={MIN_BPM}
