@@ -70,6 +70,35 @@ test('an open note keeps its caret and unsaved text through a change of look @ch
     .toEqual(['Low spring tide']);
 });
 
+test("a note's faces follow its own letters, also where the interface is in the system's", async ({
+  launch,
+}) => {
+  const app = await launch({ settings: { language: 'ja', typeface: 'courierPrime' }, path: null });
+  const { id } = await addNote(app, 'Widths', 'iiii mmmm');
+  await app.open(`/item/note/${id}`);
+  const body = app.page.frameLocator('iframe').getByRole('textbox');
+  const isMonospaced = () =>
+    body.getByText('iiii').evaluate(({ firstChild }) => {
+      const [narrow, wide] = [0, 5].map((start) => {
+        const range = document.createRange();
+        range.setStart(firstChild!, start);
+        range.setEnd(firstChild!, start + 4);
+        return range.getBoundingClientRect().width;
+      });
+      return Math.abs(wide - narrow) < 1;
+    });
+  await expect.poll(isMonospaced).toBe(true);
+
+  await body.click();
+  await app.page.keyboard.press('ControlOrMeta+End');
+  await app.page.keyboard.press('Enter');
+  await app.page.keyboard.insertText('البحر هادئ');
+  await expect(body.getByText('البحر')).toHaveCSS('font-family', /^note-rtl/);
+  await expect
+    .poll(() => body.evaluate(() => [...document.fonts].map(({ family }) => family)))
+    .toContain('note-rtl');
+});
+
 test('an open sheet and a half-typed name survive a change of look @check-11', async ({ app }) => {
   const { page } = app;
   await addNote(app, 'Shot list');

@@ -1,7 +1,7 @@
 import { ChevronLeft } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   ActionMenu,
   goBack,
@@ -18,6 +18,8 @@ import type { Kind } from '@/core/kinds';
 import { MAX_TITLE_LENGTH } from '@/core/library/types';
 import { useEntryActions } from '../library/useEntryActions';
 import type { ItemEditor } from './types';
+
+const LARGE_TITLE_FROM = 600;
 
 interface EditorScreenProps<K extends Kind> {
   editor: ItemEditor<K>;
@@ -37,8 +39,12 @@ export function EditorScreen<K extends Kind>({
   children,
 }: EditorScreenProps<K>): ReactNode {
   const { t } = useTranslation();
-  const titleStyle = useTextStyle('heading');
   const { entry, title, saveError, flush } = editor;
+  // Between a phone's buttons, the large size would leave room for one word.
+  const titleStyle = useTextStyle(
+    useWindowDimensions().width < LARGE_TITLE_FROM ? 'title' : 'heading',
+    title,
+  );
   const own = useEntryActions(entry ? [{ ...entry, title }] : [], goBack);
 
   // The title is renamed in place. The rest save first, so that no late save undoes a delete.

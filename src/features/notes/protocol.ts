@@ -25,7 +25,8 @@ export interface Look {
 }
 
 export interface FontFile {
-  descriptors: { weight?: 'bold'; style?: 'italic' };
+  family: 'note' | 'note-rtl';
+  descriptors: { weight?: 'bold'; style?: 'italic'; sizeAdjust: string };
   base64: string;
 }
 

@@ -29,7 +29,7 @@ export function useNotePage(editor: ItemEditor<'note'>): NotePageHandle {
     write(pageDoc.current);
   });
 
-  usePageLook(link, starts);
+  usePageLook(link, starts, editor.payload.doc);
   const load = useEffectEvent(() => {
     const { doc } = editor.payload;
     pageDoc.current = doc.content?.length ? doc : BLANK_DOC;

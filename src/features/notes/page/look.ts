@@ -20,7 +20,8 @@ export function applyLook(next: Look): void {
 /** Swaps faces only once the new ones can be drawn, so that the text does not flicker. */
 export async function applyFonts(files: FontFile[]): Promise<void> {
   const faces = files.map(
-    ({ base64, descriptors }) => new FontFace('note', toByteArray(base64) as BufferSource, descriptors),
+    ({ family, base64, descriptors }) =>
+      new FontFace(family, toByteArray(base64) as BufferSource, descriptors),
   );
   await Promise.all(faces.map((face) => face.load()));
   document.fonts.clear();

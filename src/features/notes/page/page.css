@@ -19,8 +19,13 @@ body {
   caret-color: var(--caret);
   font:
     var(--font-size) / var(--leading) note,
+    note-rtl,
     system-ui,
     sans-serif;
+}
+
+[dir='auto']:dir(rtl) {
+  font-family: note-rtl, note, system-ui, sans-serif;
 }
 
 ::selection {
