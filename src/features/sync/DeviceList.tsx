@@ -1,7 +1,8 @@
 import { MonitorSmartphone, Unlink } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Label, ListRow, Sheetlet } from '@/components/ui';
+import { View } from 'react-native';
+import { EmptyDrawing, IconButton, Label, ListRow, Sheetlet } from '@/components/ui';
 import { confirm, reportError } from '@/components/ui/feedback';
 import type { PairedDevice } from '@/core/sync/types';
 import { workspace } from '@/device/connection';
@@ -21,13 +22,18 @@ export function DeviceList({ devices }: { devices: PairedDevice[] }): ReactNode 
     if (confirmed) await workspace.sync.unpair(id);
   }
 
-  return (
-    <Sheetlet className="px-3 py-2">
-      {devices.length === 0 && (
-        <Label variant="body" tone="soft" className="px-2 py-3">
+  if (devices.length === 0) {
+    return (
+      <View className="items-center gap-2">
+        <EmptyDrawing icon={MonitorSmartphone} />
+        <Label variant="body" tone="soft" className="text-center">
           {t('sync.noDevices')}
         </Label>
-      )}
+      </View>
+    );
+  }
+  return (
+    <Sheetlet className="px-3 py-2">
       {devices.map((device) => (
         <ListRow
           key={device.id}

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { Plus, RefreshCw } from 'lucide-react-native';
+import { Plus, RefreshCw, Wifi } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Label, Screen, SectionHeading, Sheetlet } from '@/components/ui';
+import { Button, Glyph, Label, Screen, SectionHeading, Sheetlet } from '@/components/ui';
 import { toAppError } from '@/core/errors';
 import type { SyncApi } from '@/core/sync/types';
 import { workspace } from '@/device/connection';
@@ -28,6 +28,7 @@ export function SyncScreen(): ReactNode {
   const error = statusError ?? sync.error;
   const failure = error ? toAppError(error) : status?.listenFailure;
   const running = sync.isPending || Boolean(status?.progress);
+  const needsPairing = status?.devices.length === 0;
 
   function pairNew(): void {
     sync.reset();
@@ -42,6 +43,7 @@ export function SyncScreen(): ReactNode {
       <View className="flex-row flex-wrap gap-3">
         <Button
           className="grow"
+          variant={needsPairing ? 'secondary' : 'primary'}
           icon={RefreshCw}
           label={t('sync.syncNow')}
           busy={running}
@@ -49,7 +51,7 @@ export function SyncScreen(): ReactNode {
         />
         <Button
           className="grow"
-          variant="secondary"
+          variant={needsPairing ? 'primary' : 'secondary'}
           icon={Plus}
           label={t('sync.pairNew')}
           onPress={pairNew}
@@ -75,9 +77,14 @@ export function SyncScreen(): ReactNode {
           <SectionHeading>{t('sync.devices')}</SectionHeading>
           <DeviceList devices={status.devices} />
           <SectionHeading>{t('sync.thisDevice')}</SectionHeading>
-          <Sheetlet className="px-5 py-4">
-            <Label variant="body">{status.deviceName}</Label>
-            <OwnAddresses addresses={status.addresses} />
+          <Sheetlet className="flex-row items-center gap-3 px-5 py-4">
+            <Glyph icon={Wifi} size={20} tone="soft" />
+            <View className="flex-1">
+              <Label variant="body" userText>
+                {status.deviceName}
+              </Label>
+              <OwnAddresses addresses={status.addresses} />
+            </View>
           </Sheetlet>
           {pairing && <PairDialog status={status} onClose={() => setPairing(false)} />}
         </>
