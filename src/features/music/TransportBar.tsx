@@ -1,4 +1,4 @@
-import { Play, Repeat, Square } from 'lucide-react-native';
+import { CircleStop, Play, Repeat } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ export function TransportBar({ transport, bpm, onBpm }: TransportBarProps): Reac
     <View className="flex-row flex-wrap items-end gap-2">
       <Button
         className="min-w-28"
-        icon={playing ? Square : Play}
+        icon={playing ? CircleStop : Play}
         label={t(playing ? 'common.stop' : 'common.play')}
         onPress={() => setPlaying(!playing)}
       />

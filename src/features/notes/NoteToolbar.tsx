@@ -1,5 +1,6 @@
 import {
   Bold,
+  CircleStop,
   Heading1,
   Heading2,
   Italic,
@@ -9,7 +10,6 @@ import {
   Mic,
   Plus,
   Redo2,
-  Square,
   Undo2,
   type LucideIcon,
 } from 'lucide-react-native';
@@ -97,7 +97,7 @@ export function NoteToolbar({ link, inserts }: { link: PageLink; inserts: MenuEn
       <View className="mx-1 h-6 w-px bg-hairline" />
       {dictation && (
         <IconButton
-          icon={dictation.isListening ? Square : Mic}
+          icon={dictation.isListening ? CircleStop : Mic}
           label={t('notes.dictate')}
           selected={dictation.isListening}
           onPress={dictation.toggle}

@@ -2,6 +2,7 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Label, Sheetlet } from '@/components/ui';
+import { Unmirrored } from '@/components/ui/layout/Unmirrored';
 import { lengthOf, type Span } from '@/core/audio/edits';
 import type { Recording } from '@/core/audio/recording';
 import { workspace } from '@/device/connection';
@@ -30,7 +31,7 @@ export function RecordingDeck({ itemId, recording, onTrim }: RecordingDeckProps)
         onSeek={(ms) => playback.seek(ms)}
         onTrim={onTrim}
       />
-      <View className="flex-row items-center gap-3 px-3 pb-4 pt-1">
+      <Unmirrored className="flex-row items-center gap-3 px-3 pb-4 pt-1">
         <PlayButton status={status} onPress={() => playback.toggle()} />
         <Label variant="title" className="flex-1" style={{ fontVariant: ['tabular-nums'] }}>
           {format.duration(positionMs - (positionMs % 1000))}
@@ -41,7 +42,7 @@ export function RecordingDeck({ itemId, recording, onTrim }: RecordingDeckProps)
           </Label>
           <Label variant="title">{format.duration(lengthOf(recording.edits.trim))}</Label>
         </View>
-      </View>
+      </Unmirrored>
     </Sheetlet>
   );
 }

@@ -19,6 +19,7 @@ export function TrimTimes({ typed: { texts, error, type, forget } }: { typed: Ty
           key={edge}
           className="flex-1"
           label={t(label)}
+          style={{ textAlign: 'left' }}
           // The number pads have no colon.
           keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
           autoCorrect={false}

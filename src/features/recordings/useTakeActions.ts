@@ -1,4 +1,4 @@
-import { Mic, Pause, Square, type LucideIcon } from 'lucide-react-native';
+import { CircleStop, Mic, Pause, type LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { pauseTake, resumeTake, useRecorder } from './recorder';
 
@@ -19,6 +19,6 @@ export function useTakeActions(onStop: () => void): { toggle: TakeAction; stop: 
       phase === 'paused'
         ? { label: t('recordings.record'), icon: Mic, disabled, onPress: resumeTake }
         : { label: t('common.pause'), icon: Pause, disabled, onPress: pauseTake },
-    stop: { label: t('common.stop'), icon: Square, disabled, onPress: onStop },
+    stop: { label: t('common.stop'), icon: CircleStop, disabled, onPress: onStop },
   };
 }
