@@ -12,6 +12,7 @@ import { allTours, type Tour } from './tour';
 const USAGE = `npm run gallery -- [TOPIC[/SCENE]...] [--theme light,dark] [--size phone] [--language en,ar|all] [--grey] [--out DIR]`;
 
 const LAYOUTS = {
+  small: { viewport: { width: 320, height: 640 }, device: 'phone', columns: 5, width: 320 },
   phone: { ...SIZES.phone, device: 'phone', columns: 5, width: 390 },
   tablet: { viewport: { width: 820, height: 1180 }, device: 'phone', columns: 5, width: 410 },
   landscape: { viewport: { width: 1180, height: 820 }, device: 'phone', columns: 3, width: 760 },
