@@ -2,15 +2,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { createScheduler } from '@/platform/shared/scheduler';
+import { scheduler } from '@/platform/phone/scheduler';
 import type { PickedFile, Refusal, VisualKind } from './pickers.types';
 import { inFront } from './systemScreens';
 
 export type { PickedFile, Refusal, VisualKind };
 
 export const hasCamera: boolean = true;
-
-const { breathe } = createScheduler((resume) => setTimeout(resume, 0));
 
 /** Both pickers hand over a copy in the app's cache. */
 function fromCopy(uri: string, name?: string | null): PickedFile {
@@ -21,7 +19,7 @@ function fromCopy(uri: string, name?: string | null): PickedFile {
     uri,
     async read(offset, length) {
       // Files are read and written synchronously, so a long import would show no progress and take no Cancel.
-      await breathe();
+      await scheduler.breathe();
       const handle = file.open(FileMode.ReadOnly);
       try {
         handle.offset = offset;

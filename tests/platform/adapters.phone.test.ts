@@ -81,6 +81,17 @@ it('names a refused local network', () => {
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'sync.localNetwork' }));
 });
 
+it('goes on with long work while no timer runs, as in Android’s background', async () => {
+  jest.useFakeTimers({ doNotFake: ['requestIdleCallback'] });
+  jest.spyOn(performance, 'now').mockReturnValue(Number.MAX_SAFE_INTEGER);
+  const order: string[] = [];
+  requestIdleCallback(() => order.push('waiting'));
+  await ports.scheduler.breathe();
+  order.push('resumed');
+  jest.useRealTimers();
+  expect(order).toEqual(['waiting', 'resumed']);
+});
+
 it('counts a system prompt as neither leaving the app nor coming back', () => {
   const seen: string[] = [];
   onBackground(() => seen.push('left'));

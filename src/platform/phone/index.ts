@@ -5,11 +5,11 @@ import BlobUtil from 'react-native-blob-util';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { Ports } from '@/core/ports';
 import { createCrypto, type CryptoLibrary } from '../shared/crypto';
-import { createScheduler } from '../shared/scheduler';
 import { openDatabase } from './database';
 import { createFiles } from './files';
 import { createMediaHost } from './mediaHost';
 import { createNetwork } from './network';
+import { scheduler } from './scheduler';
 import { secrets } from './secrets';
 
 const MEDIA_COPIES = 'Media';
@@ -31,8 +31,6 @@ export async function createPhonePorts(): Promise<Ports> {
   globalThis.crypto ??= { getRandomValues: QuickCrypto.getRandomValues } as typeof globalThis.crypto;
   // The same calls as Node's, typed with its own `Buffer`.
   const crypto = createCrypto(QuickCrypto as unknown as CryptoLibrary);
-  // React Native's `setImmediate` is a microtask, which would let no touch through.
-  const scheduler = createScheduler((resume) => setTimeout(resume, 0));
   return {
     database: openDatabase(library.uri),
     files: createFiles(library),

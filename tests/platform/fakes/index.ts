@@ -5,6 +5,8 @@ import './views';
 import { RNZeroconf, TcpSockets } from './sockets';
 
 Object.assign(NativeModules, { RNZeroconf, TcpSockets });
+// React Native's runs once nothing else waits, whatever the timers do.
+Object.assign(globalThis, { requestIdleCallback: jest.requireActual('node:timers').setImmediate });
 
 jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => jest.requireActual('./sqlite'));
 jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
