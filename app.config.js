@@ -78,10 +78,11 @@ module.exports = {
     [
       'react-native-audio-api',
       {
-        // Keeps a recording going while the screen is off.
+        // These keep a recording going in the background.
         iosBackgroundMode: true,
-        androidForegroundService: false,
-        androidPermissions: [],
+        androidForegroundService: true,
+        androidFSTypes: ['microphone'],
+        androidPermissions: ['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MICROPHONE'].map(androidPermission),
         disableFFmpeg: true,
         disableStaticExternalLibs: true,
       },

@@ -6,10 +6,26 @@ import {
 } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
+import { RecordingNotificationManager } from 'react-native-audio-api';
 import { openPlayer } from '@/device/audioPlayer';
 import { openMicrophone } from '@/device/microphone';
 
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+// As on Android, where hiding the notification ends the service. iOS has no such notification.
+jest.mock('react-native-audio-api', () => {
+  let active = false;
+  return {
+    RecordingNotificationManager: {
+      async show() {
+        if (jest.requireActual('react-native').Platform.OS === 'ios')
+          throw new Error('Failed to show notification');
+        active = true;
+      },
+      hide: async () => void (active = false),
+      isActive: async () => active,
+    },
+  };
+});
 jest.mock('expo-audio', () => ({
   AudioModule: { AudioStream: jest.fn() },
   createAudioPlayer: jest.fn(),
@@ -38,16 +54,20 @@ beforeEach(() => {
 });
 
 describe('the microphone', () => {
-  let stream, listener, appStateChanged;
+  const onAndroid = Platform.OS === 'android';
+  let stream, listener;
+
+  async function hearSecond(sample: number) {
+    stream.emit({ data: new Int16Array(44_100).fill(sample).buffer });
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
   beforeEach(() => {
     stream = { ...nativeObject('audioStreamBuffer', 'start', 'stop'), sampleRate: 44_100 };
     listener = spies('onSamples', 'onInterrupted');
     jest.mocked(AudioModule.AudioStream).mockImplementation(() => stream);
     jest.mocked(requestRecordingPermissionsAsync).mockResolvedValue({ granted: true });
-    jest.spyOn(AppState, 'addEventListener').mockImplementation((_, changed) => {
-      appStateChanged = changed;
-      return { remove() {} };
-    });
+    AppState.currentState = 'active';
   });
 
   it('@check-12 opens nothing when it is refused', async () => {
@@ -80,10 +100,31 @@ describe('the microphone', () => {
     microphone.close();
   });
 
-  it('goes on in the background on iOS, and is interrupted on Android', async () => {
+  it('goes on in the background, on Android under a service that ends with it', async () => {
     const microphone = await openMicrophone(listener);
-    appStateChanged('background');
-    expect(listener.onInterrupted).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+    expect(await RecordingNotificationManager.isActive()).toBe(onAndroid);
+    AppState.currentState = 'background';
+    for (const sample of [1, 0, 1, 0, 1]) await hearSecond(sample);
+    microphone.close();
+    expect(await RecordingNotificationManager.isActive()).toBe(false);
+    expect(listener.onInterrupted).not.toHaveBeenCalled();
+  });
+
+  it('takes Android’s zeros for an interruption, but only in the background', async () => {
+    const microphone = await openMicrophone(listener);
+    for (const sample of [0, 0, 0]) await hearSecond(sample);
+    expect(listener.onInterrupted).not.toHaveBeenCalled();
+    AppState.currentState = 'background';
+    for (const sample of [0, 0]) await hearSecond(sample);
+    expect(listener.onInterrupted).toHaveBeenCalledTimes(onAndroid ? 1 : 0);
+    microphone.close();
+  });
+
+  it('is interrupted by Pause in Android’s notification', async () => {
+    const microphone = await openMicrophone(listener);
+    await RecordingNotificationManager.hide();
+    await hearSecond(1);
+    expect(listener.onInterrupted).toHaveBeenCalledTimes(onAndroid ? 1 : 0);
     microphone.close();
   });
 

@@ -56,6 +56,8 @@ it('asks Android for no more than the features need', () => {
     'CAMERA',
     'CHANGE_WIFI_MULTICAST_STATE',
     'DETECT_SCREEN_CAPTURE',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MICROPHONE',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'READ_EXTERNAL_STORAGE',
@@ -80,6 +82,9 @@ it('gives iOS the app’s own reason for each permission, in every language', ()
 it('may look for its own kind on the local network, and run in the background only for sound', () => {
   expect(infoPlist.NSBonjourServices).toContain(`_${SERVICE_TYPE}._tcp`);
   expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
+  expect(manifest.application[0].service.map(({ $ }: any) => $['android:foregroundServiceType'])).toEqual([
+    'microphone',
+  ]);
 });
 
 it('sends nothing to a backup or an update server, and shows no file to other apps', () => {
