@@ -11,20 +11,26 @@ export interface SharedAs {
   mime: string;
 }
 
-/**
- * The sheet is given a copy that has the right name. On Android the receiving app may read it after the
- * sheet has closed, so there it stays until the next share or launch.
- */
+/** On Android the receiving app may open the file only after the sheet has closed. */
+const LINGER_MS = 60_000;
+let removal: ReturnType<typeof setTimeout> | undefined;
+
+/** The sheet is given a copy that has the right name, which may be of locked content and so must not stay. */
 async function shareCopy({ name, mime }: SharedAs, write: (copy: File) => Promise<void> | void) {
   const folder = new Directory(Paths.cache, 'Shared');
-  if (folder.exists) folder.delete();
+  function remove(): void {
+    clearTimeout(removal);
+    if (folder.exists) folder.delete();
+  }
+  remove();
   folder.create();
   try {
     const copy = new File(folder, safeFileName(name, extensionOf(name)));
     await write(copy);
     await inFront(shareAsync(copy.uri, { mimeType: mime }));
   } finally {
-    if (Platform.OS === 'ios') folder.delete();
+    if (Platform.OS === 'ios') remove();
+    else removal = setTimeout(remove, LINGER_MS);
   }
 }
 

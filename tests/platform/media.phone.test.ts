@@ -22,6 +22,8 @@ function written(folder: Directory, name: string) {
   return file;
 }
 
+afterEach(() => jest.useRealTimers());
+
 function permit(granted: boolean) {
   jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted } as never);
   jest.mocked(ImagePicker.requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted } as never);
@@ -52,6 +54,7 @@ it.each([
   ['a decrypted copy, which is moved', Paths.cache, false],
 ])('shares %s, under a safe name', async (_, folder, stays) => {
   const source = written(folder, 'blob.pdf');
+  jest.useFakeTimers();
   let shared;
   jest.mocked(shareAsync).mockImplementation(async (uri) => {
     shared = { uri, bytes: [...new File(uri).bytesSync()] };
@@ -61,5 +64,7 @@ it.each([
   expect(shared).toEqual({ uri: expect.stringMatching(/\/Shared\/-lease\.pdf$/), bytes: [1, 2, 3, 4] });
   expect(source.exists).toBe(stays);
   expect(new File(shared.uri).exists).toBe(Platform.OS === 'android');
+  jest.runAllTimers();
+  expect(new File(shared.uri).exists).toBe(false);
   expect(workspace.media.release).toHaveBeenLastCalledWith(source.uri);
 });
