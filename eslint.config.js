@@ -64,8 +64,14 @@ const COLOUR_LITERALS = [`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=
   }),
 );
 
+const UNSUPPORTED_OPTION = {
+  selector: 'Property[key.name=/^(signDisplay|compactDisplay)$/]',
+  message: 'Hermes ignores it on iOS.',
+};
+
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
+  { property: 'formatToParts' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
@@ -130,6 +136,6 @@ module.exports = defineConfig([
   {
     files: ['{app,src}/**'],
     ignores: [...TESTS, 'src/theme/**'],
-    rules: { 'no-restricted-syntax': ['error', ...COLOUR_LITERALS] },
+    rules: { 'no-restricted-syntax': ['error', ...COLOUR_LITERALS, UNSUPPORTED_OPTION] },
   },
 ]);

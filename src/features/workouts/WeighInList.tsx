@@ -23,7 +23,7 @@ const latestFirst = (a: WeighIn, b: WeighIn): number =>
 
 export function WeighInList({ folderId }: { folderId: string | null }): ReactNode {
   const { t } = useTranslation();
-  const { weight, day } = useMeasures();
+  const { weight, change, day } = useMeasures();
   const titleOf = useEntryTitle();
   const [editing, setEditing] = useState<WeighIn | 'new' | null>(null);
   const [moving, setMoving] = useState<WeighIn | null>(null);
@@ -50,7 +50,7 @@ export function WeighInList({ folderId }: { folderId: string | null }): ReactNod
           <View className="grow" />
           {earlier && (
             <Label variant="small" tone="soft">
-              {weight(weightKg - earlier.weightKg, { signDisplay: 'exceptZero' })}
+              {change(weightKg - earlier.weightKg)}
             </Label>
           )}
           <Label variant="title">{weight(weightKg)}</Label>
