@@ -1,17 +1,21 @@
 import { create } from 'zustand';
 
 /**
- * iOS keeps the app's sheets and dialogs above whatever else the window shows, its own pickers and the app
- * switcher's blur included. They have to step aside for those.
+ * Sheets and dialogs lie above whatever else the window shows: the lock's cover and, on iOS, the system's
+ * pickers and the app switcher's blur. They have to step aside for those.
  */
-const useSystemScreens = create(() => ({ presented: 0, blurred: false }));
+const useSystemScreens = create(() => ({ presented: 0, blurred: false, covered: false }));
 
-export function useIsSystemInFront(): boolean {
-  return useSystemScreens(({ presented, blurred }) => presented > 0 || blurred);
+export function useIsAppHidden(): boolean {
+  return useSystemScreens(({ presented, blurred, covered }) => presented > 0 || blurred || covered);
 }
 
 export function setBlurred(blurred: boolean): void {
   useSystemScreens.setState({ blurred });
+}
+
+export function setCovered(covered: boolean): void {
+  useSystemScreens.setState({ covered });
 }
 
 /** Waits for a picker or share sheet of the system's, which is in front until `closed` settles. */

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Backdrop, Label, LockDrawing, Screen, Sheetlet } from '@/components/ui';
@@ -6,6 +6,7 @@ import { clearFeedback, reportError } from '@/components/ui/feedback';
 import { setAppSwitcherCovered } from '@/device/appSwitcher';
 import { subscribe, workspace } from '@/device/connection';
 import { onBackground, onForeground } from '@/device/lifecycle';
+import { setCovered } from '@/device/systemScreens';
 import { useLock } from '@/stores/lock';
 import { dismissPrompt } from './grants';
 import { LockPrompts } from './LockPrompts';
@@ -46,6 +47,9 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
     ({ state, holders }) => Boolean(state?.appLock) || Object.keys(holders).length > 0,
   );
   const [away, setAway] = useState(false);
+  // Until the core has said whether time ran out, coming back shows nothing.
+  const covered = away && guarding;
+  useLayoutEffect(() => setCovered(covered), [covered]);
 
   useEffect(() => {
     readLockState().catch(reportError);
@@ -75,8 +79,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
     <>
       {children}
       <LockPrompts />
-      {/* Until the core has said whether time ran out, coming back shows nothing. */}
-      {away && guarding && (
+      {covered && (
         <View className="absolute inset-0">
           <Backdrop />
         </View>

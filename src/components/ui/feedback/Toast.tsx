@@ -1,7 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsAppHidden } from '@/device/systemScreens';
 import { useThemeTokens } from '@/theme';
 import { useIsWide } from '../layout/useIsWide';
 import { Button } from '../primitives/Button';
@@ -17,6 +18,7 @@ const dismiss = (): void => useFeedback.setState({ toast: null });
 export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
   const toast = useFeedback((state) => state.toast);
   const { colors, radii, borderWidth, shadows } = useThemeTokens();
+  const hidden = useIsAppHidden();
   const insets = useSafeAreaInsets();
   const lift = useIsWide() ? 16 : PHONE_LIFT;
 
@@ -28,7 +30,7 @@ export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
+  if (!toast || hidden) return null;
   const { message, action } = toast;
   return (
     <Snackbar
@@ -39,7 +41,8 @@ export function Toast({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
       pointerEvents="box-none"
       wrapperStyle={[
         { alignItems: 'center', paddingHorizontal: 10 },
-        edge === 'top' ? { top: insets.top } : { bottom: lift },
+        // A phone's keyboard would cover it.
+        edge === 'top' || Keyboard.isVisible() ? { top: insets.top } : { bottom: lift },
       ]}
       style={{
         width: '100%',

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useIsSystemInFront } from '@/device/systemScreens';
+import { useIsAppHidden } from '@/device/systemScreens';
 import { useFormat } from '@/i18n/useFormat';
 import { Toast } from '../feedback/Toast';
 import { webProps } from '../primitives/webProps';
@@ -25,15 +25,10 @@ function useFocusReturn(): void {
 }
 
 /** iOS presents one Modal at a time, and a password prompt must be able to open over a sheet. */
-function WindowOverlay({ children }: { children: ReactNode }): ReactNode {
-  const aside = useIsSystemInFront();
+function WindowOverlay({ aside, children }: { aside: boolean; children: ReactNode }): ReactNode {
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!aside}>
-      <View
-        collapsable={false}
-        pointerEvents={aside ? 'none' : 'auto'}
-        style={[StyleSheet.absoluteFill, { opacity: aside ? 0 : 1 }]}
-      >
+      <View collapsable={false} pointerEvents={aside ? 'none' : 'auto'} style={StyleSheet.absoluteFill}>
         {children}
       </View>
     </FullWindowOverlay>
@@ -44,10 +39,11 @@ function WindowOverlay({ children }: { children: ReactNode }): ReactNode {
 export function Layer({ label, dim = true, onClose, children }: LayerProps): ReactNode {
   const isTop = useIsTopLayer();
   const { isRtl } = useFormat();
+  const aside = useIsAppHidden();
   useFocusReturn();
 
   const content = (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+    <GestureHandlerRootView style={[StyleSheet.absoluteFill, { opacity: aside ? 0 : 1 }]}>
       <View
         className="flex-1"
         onAccessibilityEscape={onClose}
@@ -69,7 +65,7 @@ export function Layer({ label, dim = true, onClose, children }: LayerProps): Rea
     </GestureHandlerRootView>
   );
 
-  if (Platform.OS === 'ios') return <WindowOverlay>{content}</WindowOverlay>;
+  if (Platform.OS === 'ios') return <WindowOverlay aside={aside}>{content}</WindowOverlay>;
   return (
     <Modal
       transparent
