@@ -60,20 +60,28 @@ describe('after the first launch', () => {
     Object.entries(kinds).flatMap(([kind, ui]) => (ui.Editor ? [{ area, kind, blank: ui.blank }] : [])),
   );
 
-  it.each(editors)('opens a $kind from its card', async ({ area, kind, blank }) => {
-    const title = `My ${kind}`;
-    if (kind === 'recording') await seedRecording(workspace, title, phrases(1, 8000), { sampleRate: 8000 });
-    else
-      await workspace.items.create({
-        kind,
-        folderId: null,
-        title,
-        payload: blank?.() ?? (await importedFile(kind)),
-      } as never);
-    show(`/library/${area}`);
-    await press(title);
-    await eventually(() => screen.getByDisplayValue(title));
-  });
+  it.each(editors)(
+    'opens a $kind from its card, and from a link at launch',
+    async ({ area, kind, blank }) => {
+      const title = `My ${kind}`;
+      if (kind === 'recording') await seedRecording(workspace, title, phrases(1, 8000), { sampleRate: 8000 });
+      else
+        await workspace.items.create({
+          kind,
+          folderId: null,
+          title,
+          payload: blank?.() ?? (await importedFile(kind)),
+        } as never);
+      show(`/library/${area}`);
+      await press(title);
+      await eventually(() => screen.getByDisplayValue(title));
+
+      const [{ id }] = await workspace.library.recent(1);
+      screen.unmount();
+      show(`/item/${kind}/${id}`);
+      await eventually(() => screen.getByDisplayValue(title));
+    },
+  );
 
   it('says that a missing item is gone', async () => {
     show(`/item/note/${await workspace.items.newId()}`);
