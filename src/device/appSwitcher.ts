@@ -6,7 +6,7 @@ const FULL_BLUR = 1;
 let blurring: NativeEventSubscription | undefined;
 
 /** Hides the app's picture in the app switcher. Android has only one switch for that and screenshots. */
-export function setAppSwitcherCovered(covered: boolean): Promise<void> {
+export async function setAppSwitcherCovered(covered: boolean): Promise<void> {
   if (Platform.OS === 'ios') {
     // The library blurs the root view while the app is not active, and sheets lie outside that view.
     blurring?.remove();
@@ -18,5 +18,9 @@ export function setAppSwitcherCovered(covered: boolean): Promise<void> {
       ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR)
       : ScreenCapture.disableAppSwitcherProtectionAsync();
   }
-  return covered ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
+  // The library skips a request that it remembers, though Android may have given the app a new window since.
+  await Promise.all([
+    ScreenCapture.allowScreenCaptureAsync(),
+    covered && ScreenCapture.preventScreenCaptureAsync(),
+  ]);
 }

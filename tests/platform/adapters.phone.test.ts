@@ -2,9 +2,28 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { Media, Ports } from '@/core/ports';
+import { setAppSwitcherCovered } from '@/device/appSwitcher';
+import { workspace } from '@/device/connection';
 import { onBackground, onForeground } from '@/device/lifecycle';
+import { followSync } from '@/device/syncLifecycle';
 import { createPhonePorts } from '@/platform/phone';
 import { RNZeroconf } from './fakes/sockets';
+
+jest.mock('@/device/connection', () => ({
+  subscribe: () => () => {},
+  workspace: { sync: { setAway: jest.fn(async () => {}) } },
+}));
+
+const mockWindow = { covered: false };
+jest.mock('../../node_modules/expo-screen-capture/build/ExpoScreenCapture', () => {
+  const setTo = (covered: boolean) => async () => void (mockWindow.covered = covered);
+  return {
+    preventScreenCapture: setTo(true),
+    allowScreenCapture: setTo(false),
+    enableAppSwitcherProtection: setTo(true),
+    disableAppSwitcherProtection: setTo(false),
+  };
+});
 
 let ports: Ports;
 beforeEach(async () => {
@@ -90,6 +109,23 @@ it('goes on with long work while no timer runs, as in Android’s background', a
   order.push('resumed');
   jest.useRealTimers();
   expect(order).toEqual(['waiting', 'resumed']);
+});
+
+it('covers the app switcher’s picture, also of a window that the system has replaced', async () => {
+  await setAppSwitcherCovered(true);
+  mockWindow.covered = false;
+  await setAppSwitcherCovered(true);
+  expect(mockWindow.covered).toBe(true);
+  await setAppSwitcherCovered(false);
+  expect(mockWindow.covered).toBe(false);
+});
+
+it('is on the network from each mounting of the interface, until the background', () => {
+  const stop = followSync(jest.fn());
+  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background'));
+  stop();
+  followSync(jest.fn())();
+  expect(jest.mocked(workspace.sync.setAway).mock.calls).toEqual([[false], [true], [false]]);
 });
 
 it('counts a system prompt as neither leaving the app nor coming back', () => {

@@ -52,3 +52,11 @@ it('hides dialogs and messages from leaving until it is known that the app stays
   }
   await eventually(() => expect(question).toBeVisible());
 });
+
+it('locks when Android draws the interface anew after a long absence', async () => {
+  await workspace.lock.away();
+  const now = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => now() + 61_000);
+  show('/trash');
+  await find('heading', 'Locked');
+});

@@ -46,27 +46,27 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   const guarding = useLock(
     ({ state, holders }) => Boolean(state?.appLock) || Object.keys(holders).length > 0,
   );
-  const [away, setAway] = useState(false);
+  const [away, setAway] = useState(true);
   // Until the core has said whether time ran out, coming back shows nothing.
   const covered = away && guarding;
   useLayoutEffect(() => setCovered(covered), [covered]);
 
   useEffect(() => {
-    readLockState().catch(reportError);
+    const comeBack = (): void =>
+      void workspace.lock
+        .back()
+        .then(readLockState)
+        .catch(reportError)
+        .finally(() => setAway(false));
+    // Android may discard the interface in the background and keep the core, so mounting is coming back too.
+    comeBack();
     const stops = [
       subscribe((event) => event.type === 'lock' && readLockState().catch(reportError)),
       onBackground(() => {
         setAway(true);
         workspace.lock.away().catch(reportError);
       }),
-      onForeground(
-        () =>
-          void workspace.lock
-            .back()
-            .then(readLockState)
-            .catch(reportError)
-            .finally(() => setAway(false)),
-      ),
+      onForeground(comeBack),
     ];
     return () => stops.forEach((stop) => stop());
   }, []);
