@@ -12,8 +12,6 @@ const UNTRANSFORMED = [
 ];
 
 module.exports = {
-  // The phone app never closes its core or its query cache, so their timers outlive the tests.
-  forceExit: true,
   // A file's first test also waits for Babel to compile the whole app.
   testTimeout: 300_000,
   projects: ['ios', 'android'].map((platform) => ({

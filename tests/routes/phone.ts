@@ -1,7 +1,19 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import * as opening from '@/core/workspace/open';
 
 // The router's helper swaps in a partial mock of Reanimated. The real one runs under Jest.
 jest.dontMock('react-native-reanimated');
+
+// The app never closes its core or its query cache, whose timers would outlive the tests.
+const openCore = jest.spyOn(opening, 'openCore');
+afterAll(async () => (await openCore.mock.results[0]?.value)?.close());
+timeoutManager.setTimeoutProvider({
+  setTimeout: (run, delay) => setTimeout(run, delay).unref(),
+  setInterval: (run, delay) => setInterval(run, delay),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 const PHONE_LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } }, persist() {} };
 const laidOut = new WeakSet<object>();
