@@ -1,0 +1,3 @@
+import { createScheduler } from '@/platform/shared/scheduler';
+
+export const { breathe } = createScheduler((resume) => setTimeout(resume));
