@@ -1,4 +1,5 @@
 import { AppError } from '../errors';
+import { MIN_FREE_BYTES } from '../media/blobs';
 import type { BlobReader } from '../media/types';
 import type { Files, Scheduler } from '../ports';
 import type { AttachmentWriter } from '../workspace/service';
@@ -9,7 +10,6 @@ import { CHUNK_FRAMES, framesIn, readFrames, readSampleRate } from './stored';
 import type { TakeLimit } from './types';
 import { bytesOf, framesToMs, msToFrames, samplesOf } from './wav';
 
-const MIN_FREE_BYTES = 200_000_000;
 const FLUSH_EVERY_MS = 500;
 
 export async function hasRoomToRecord(files: Files): Promise<boolean> {

@@ -8,6 +8,8 @@ import { piecesOf, type ByteSource } from './upload';
 
 export const BLOB_NAME = /^[0-9a-f]{64}(\.[a-z0-9]{1,16})?$/;
 export const UPLOADS_FOLDER = 'uploads';
+/** A recording stops, and sync skips media, rather than leave the device with less. */
+export const MIN_FREE_BYTES = 200_000_000;
 /** Left free, so that the database can still save. */
 const SPARE_BYTES = 16 * 1024 * 1024;
 

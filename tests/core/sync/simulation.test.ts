@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { runHistory } from './simulation/history';
 
-const COUNT = Number(process.env.SYNC_HISTORIES ?? 150);
+const COUNT = Number(process.env.SYNC_HISTORIES ?? 300);
 const FIRST_SEED = Number(process.env.SYNC_SEED ?? 1);
 
 test(

@@ -1,5 +1,5 @@
 import { AppError, hasCode } from '../../errors';
-import type { BlobWriter } from '../../media/blobs';
+import { MIN_FREE_BYTES, type BlobWriter } from '../../media/blobs';
 import { blobsNeeded, mergeRecords } from '../../merge/merge';
 import type { Stop } from '../../ports';
 import type { StoredRecord } from '../../records/types';
@@ -9,8 +9,6 @@ import type { OfferedItem } from './items';
 import { RECORD_WEIGHT } from './tally';
 import { sendSeries, type Turn } from './turn';
 
-/** Media is skipped rather than leave the device with less than this. */
-const RESERVE_BYTES = 200 * 1024 * 1024;
 /** Blobs are made durable while the next ones arrive. */
 const FILING_AT_ONCE = 3;
 /** Each merge waits for the disk, so photos share one. */
@@ -66,7 +64,7 @@ export class Delivery {
 
   private async plan(): Promise<void> {
     const { records, blobs: store, ports } = this.turn.device;
-    let room = (await ports.files.freeBytes()) - RESERVE_BYTES;
+    let room = (await ports.files.freeBytes()) - MIN_FREE_BYTES;
     for (const { record, sizes } of this.batch) {
       const blobs = blobsNeeded(records, record);
       const missing = new Map<string, number>();
