@@ -100,8 +100,9 @@ test('every step fits a thumb and the window, however narrow', async ({ launch }
     [360, 2],
     [375, 2],
     [382, 2],
-    [820, 2],
-    [854, 1],
+    [410, 2],
+    [762, 1],
+    [882, 1],
   ]) {
     await app.page.setViewportSize({ width, height: 800 });
     const layout = () =>

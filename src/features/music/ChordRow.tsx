@@ -24,12 +24,12 @@ export function ChordRow({ sequence: { chords, key }, heardIndex, onOpen, onAdd 
   // Progressions go in fours. A tile whose name needs more room takes it.
   const tile = { minWidth: share(useWindowDimensions().width < EIGHT_ACROSS_FROM ? 4 : 8) };
   return (
-    <Unmirrored className="-m-1 flex-row flex-wrap">
+    <Unmirrored className="-m-[3px] flex-row flex-wrap">
       {chords.map((chord, index) => {
         const name = chordName(chord, key);
         const beats = t('music.beatCount', { count: chord.beats });
         return (
-          <View key={index} className="p-1" style={tile}>
+          <View key={index} className="p-[3px]" style={tile}>
             <Touchable
               label={`${t('music.chord', { number: format.number(index + 1) })}: ${name}, ${beats}`}
               className="rounded-card"
@@ -37,7 +37,7 @@ export function ChordRow({ sequence: { chords, key }, heardIndex, onOpen, onAdd 
             >
               <Sheetlet
                 selected={index === heardIndex}
-                className="min-h-[68px] items-center justify-center px-1 py-2"
+                className="min-h-[68px] items-center justify-center px-2 py-2"
               >
                 <Label variant="title">{name}</Label>
                 <Label variant="small" tone="soft" userText>
@@ -49,7 +49,7 @@ export function ChordRow({ sequence: { chords, key }, heardIndex, onOpen, onAdd 
         );
       })}
       {chords.length < MAX_CHORDS && (
-        <View className="p-1" style={tile}>
+        <View className="p-[3px]" style={tile}>
           <Touchable
             label={t('music.addChord')}
             className="min-h-[68px] grow items-center justify-center gap-0.5 rounded-card border border-dashed border-outline px-2"

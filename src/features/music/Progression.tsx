@@ -32,7 +32,9 @@ export const Progression = memo(function Progression({
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <SectionHeading>{t('music.chords')}</SectionHeading>
+        <View className="grow">
+          <SectionHeading>{t('music.chords')}</SectionHeading>
+        </View>
         <KeyPicker value={sequence.key} onChange={(key) => onChange((current) => changeKey(current, key))} />
       </View>
       <ChordRow

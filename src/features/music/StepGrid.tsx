@@ -12,16 +12,27 @@ const STEP_SIZE = 44;
 const NAME_WIDTH = 120;
 /** The grid reaches into the screen's gutters, as far as this from the window's edge. */
 const WINDOW_MARGIN = 4;
-/** The card's least margin, its padding and its thickest edge, on both sides. */
-const CARD_INSET = 22;
+/** The card's margin, padding and thickest edge on both sides: at the least, and in line with the gutters. */
+const CARD_INSET = { tight: 22, roomy: 50 };
 
-/** The most steps in a row that leave each a thumb's size. The card gives way before half a bar has to. */
-function gridLayout(width: number): { perRow: number; onCard: boolean } {
-  const half = STEPS_PER_BAR / 2;
-  const fits = (steps: number, beside: number): boolean => steps * STEP_SIZE + beside <= width;
-  if (fits(STEPS_PER_BAR, CARD_INSET + NAME_WIDTH)) return { perRow: STEPS_PER_BAR, onCard: true };
-  if (fits(half, 0)) return { perRow: half, onCard: fits(half, CARD_INSET) };
-  return { perRow: STEPS_PER_BEAT, onCard: true };
+interface GridLayout {
+  perRow: number;
+  isNameAbove: boolean;
+  card: keyof typeof CARD_INSET | null;
+}
+
+/** Best first. The card gives way before half a bar has to. */
+const LAYOUTS: GridLayout[] = [
+  { perRow: STEPS_PER_BAR, isNameAbove: false, card: 'roomy' },
+  { perRow: STEPS_PER_BAR, isNameAbove: true, card: 'roomy' },
+  { perRow: STEPS_PER_BAR / 2, isNameAbove: true, card: 'roomy' },
+  { perRow: STEPS_PER_BAR / 2, isNameAbove: true, card: 'tight' },
+  { perRow: STEPS_PER_BAR / 2, isNameAbove: true, card: null },
+];
+const NARROWEST: GridLayout = { perRow: STEPS_PER_BEAT, isNameAbove: false, card: 'roomy' };
+
+function widthOf({ perRow, isNameAbove, card }: GridLayout): number {
+  return perRow * STEP_SIZE + (isNameAbove ? 0 : NAME_WIDTH) + (card ? CARD_INSET[card] : 0);
 }
 
 interface StepProps {
@@ -89,10 +100,9 @@ export function StepGrid({ tracks, heardStep, onToggle }: StepGridProps): ReactN
   const { t } = useTranslation();
   const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(windowWidth - 2 * WINDOW_MARGIN);
-  const { perRow, onCard } = gridLayout(width);
-  const isNameAbove = perRow === STEPS_PER_BAR / 2;
+  const { perRow, isNameAbove, card } = LAYOUTS.find((layout) => widthOf(layout) <= width) ?? NARROWEST;
   const grid = (
-    <Unmirrored className={perRow === STEPS_PER_BAR ? 'gap-1' : 'gap-3'}>
+    <Unmirrored className={perRow === STEPS_PER_BAR && !isNameAbove ? 'gap-1' : 'gap-3'}>
       {tracks.map(({ sample, steps }) => (
         <View
           key={sample}
@@ -100,7 +110,7 @@ export function StepGrid({ tracks, heardStep, onToggle }: StepGridProps): ReactN
           aria-label={t(`music.drumNames.${sample}`)}
           className={isNameAbove ? 'gap-1' : 'flex-row'}
         >
-          <Label variant="label" className={isNameAbove ? 'px-1' : 'shrink basis-[120px] px-2 pt-3'}>
+          <Label variant="label" className={isNameAbove ? 'px-1' : 'shrink basis-[120px] px-1 pt-3'}>
             {t(`music.drumNames.${sample}`)}
           </Label>
           <View
@@ -125,8 +135,8 @@ export function StepGrid({ tracks, heardStep, onToggle }: StepGridProps): ReactN
   );
   return (
     <View className="-mx-3.5" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {onCard ? (
-        <Sheetlet className={`px-1 py-3 ${perRow === STEPS_PER_BAR ? 'mx-3.5' : 'mx-1'}`}>{grid}</Sheetlet>
+      {card ? (
+        <Sheetlet className={`py-3 ${card === 'roomy' ? 'mx-3.5 px-2' : 'mx-1 px-1'}`}>{grid}</Sheetlet>
       ) : (
         grid
       )}
