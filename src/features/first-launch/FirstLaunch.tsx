@@ -57,7 +57,11 @@ export function FirstLaunch(): ReactNode {
         <View className="flex-row flex-wrap justify-end gap-3 px-[18px] py-3">
           <Button variant="quiet" label={t('common.skip')} onPress={finish} />
           {step && (
-            <Button className="min-w-40" label={t('common.continue')} onPress={() => setIndex(index + 1)} />
+            <Button
+              className="max-w-48 grow"
+              label={t('common.continue')}
+              onPress={() => setIndex(index + 1)}
+            />
           )}
         </View>
       </View>

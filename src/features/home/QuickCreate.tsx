@@ -15,17 +15,17 @@ function Choice({ area, onChosen }: { area: Area; onChosen(): void }): ReactNode
   const [action] = AREA_UI[area].useCreateActions(null);
   if (!action) return null;
   return (
-    <Sheetlet seed={area} area={area} className="flex-1">
+    <Sheetlet seed={area} area={area}>
       <Touchable
         label={action.label}
         onPress={() => {
           onChosen();
           action.run();
         }}
-        className="grow items-center gap-3 rounded-card px-2 py-5"
+        className="min-h-16 flex-row items-center gap-4 rounded-card px-5 py-3"
       >
-        <Glyph icon={AREA_ICONS[area]} size={30} color={areas[area].tint} />
-        <Label variant="label" className="text-center">
+        <Glyph icon={AREA_ICONS[area]} size={26} color={areas[area].tint} />
+        <Label variant="title" className="shrink">
           {action.label}
         </Label>
       </Touchable>
@@ -41,7 +41,7 @@ export function QuickCreate(): ReactNode {
     <>
       <CreateButton actions={[{ label: t('library.create'), icon: Plus, run: () => setOpen(true) }]} />
       <Sheet open={open} title={t('library.create')} onClose={close}>
-        <View className="flex-row gap-3 pb-2">
+        <View className="gap-3 pb-2">
           {MAIN_AREAS.map((area) => (
             <Choice key={area} area={area} onChosen={close} />
           ))}

@@ -27,15 +27,15 @@ export function EditTools({ edits, hasRange, onChange }: EditToolsProps): ReactN
   return (
     <>
       <View className="gap-2">
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <Button
-            className="flex-1"
+            className="min-w-[45%] grow"
             icon={Crop}
             label={t('recordings.saveTrim')}
             {...outcome(keepTrim(edits))}
           />
           <Button
-            className="flex-1"
+            className="min-w-[45%] grow"
             variant="secondary"
             icon={Scissors}
             label={t('recordings.cut')}

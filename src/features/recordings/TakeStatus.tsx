@@ -13,7 +13,7 @@ export function TakePhase(): ReactNode {
   const phase = useRecorder((state) => state.phase) ?? 'starting';
   const tone = phase === 'recording' ? 'danger' : 'soft';
   return (
-    <View role="status" className="flex-row items-center gap-1.5">
+    <View role="status" className="max-w-full flex-row items-center gap-1.5">
       <Glyph icon={ICONS[phase] ?? Ellipsis} size={16} tone={tone} />
       <Label variant="small" tone={tone} numberOfLines={1} className="shrink">
         {t(`recordings.phases.${phase}`)}
