@@ -35,9 +35,11 @@ export function FileCard({
   preview: PreviewOf<'file'>;
 }): ReactNode {
   const { t } = useTranslation();
-  const { bytes } = useFormat();
+  const { bytes, isRtl } = useFormat();
   const { tint } = useThemeTokens().areas.files;
   const facts = [preview.extension.toUpperCase(), bytes(preview.size), preview.sealed && t('seal.sealed')];
+  // Without a right-to-left mark, the size's digits would join the Latin extension and leave their unit.
+  const separator = isRtl ? '\u200f · ' : ' · ';
 
   return (
     <View className="flex-row items-center gap-2">
@@ -49,7 +51,7 @@ export function FileCard({
         <Glyph icon={preview.sealed ? BadgeCheck : ICONS[formatOf(preview.mime)]} size={20} color={tint} />
       )}
       <Label variant="small" tone="soft" className="shrink">
-        {facts.filter(Boolean).join(' · ')}
+        {facts.filter(Boolean).join(separator)}
       </Label>
     </View>
   );

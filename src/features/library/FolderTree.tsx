@@ -34,6 +34,7 @@ function TreeRow({ icon, depth = 0, text, ...rest }: TreeRowProps): ReactNode {
       className="min-h-11 shrink grow flex-row items-center gap-2.5 rounded-control pe-2"
       style={indent(depth)}
     >
+      {rest.selected && <View className="absolute start-0 h-5 w-[3px] rounded-chip bg-accent" />}
       <Glyph icon={icon} size={18} tone={rest.selected ? 'accent' : 'soft'} />
       <Label variant={rest.selected ? 'button' : 'label'} userText numberOfLines={1} className="shrink">
         {text ?? rest.label}
