@@ -1,12 +1,15 @@
 import { CheckCheck, X } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton, Label, Sheetlet, useIsWide, type MenuEntry } from '@/components/ui';
 import { reportError } from '@/components/ui/feedback';
-
+import { useFormat } from '@/i18n/useFormat';
 import type { PagedEntries } from './usePagedEntries';
 import type { Selection } from './useSelection';
+
+/** In a narrower window the buttons leave room for the number alone. */
+const WORDS_FROM = 360;
 
 /** Floats over the foot of a list, so that the cards stay where they are as a selection starts. */
 export function SelectionBar({
@@ -21,6 +24,8 @@ export function SelectionBar({
   const { t } = useTranslation();
 
   const isWide = useIsWide();
+  const hasRoom = useWindowDimensions().width >= WORDS_FROM;
+  const format = useFormat();
   const count = selection.entries.length;
   return (
     <View pointerEvents="box-none" className="absolute inset-x-0 bottom-4 items-center px-3">
@@ -32,7 +37,7 @@ export function SelectionBar({
       >
         <IconButton icon={X} label={t('common.cancel')} onPress={selection.end} />
         <Label role="status" variant="label" className="flex-1">
-          {t('library.selected', { count })}
+          {hasRoom ? t('library.selected', { count }) : format.number(count)}
         </Label>
         <IconButton
           icon={CheckCheck}
