@@ -98,7 +98,7 @@ test('media that would leave under 200 MB is skipped and named, and the rest goe
   const { fleet, phone, laptop } = await openFleet();
   const film = await laptop.addPicture('Film', picture(2 * MIB));
   await laptop.addPicture('Photo', picture(1_000));
-  const free = vi.spyOn(phone.ports.files, 'freeBytes').mockResolvedValue(201 * MIB);
+  const free = vi.spyOn(phone.ports.files, 'freeBytes').mockResolvedValue(201_000_000);
 
   const skipped = [{ id: film.id, title: 'Film', reason: 'space' }];
   expect(await fleet.sync(laptop, phone)).toMatchObject({ sent: 1, skipped, failure: null });
@@ -192,6 +192,8 @@ test('a sync under way finishes across a re-lock, and no new one starts', async 
 test('a device that is syncing turns a second sync away', async () => {
   const { fleet, network, phone, laptop } = await openFleet();
   const tablet = await fleet.add('tablet');
+  // Devices are synced in the order of their pairing.
+  laptop.clock.time += 1_000;
   await fleet.pair(laptop, tablet);
   await phone.workspace.sync.setAway(true);
   network.discovery = false;
