@@ -153,3 +153,18 @@ it('the player leaves recording mode first, and tells a system pause from loadin
   expect(listener.onPosition.mock.calls).toEqual([[2000]]);
   expect(listener.onStopped.mock.calls).toEqual([[false], [true]]);
 });
+
+it('the player stays silent when the library resumes it, and leaves the audio session to a take', async () => {
+  const native = nativeObject('playbackStatusUpdate', 'play', 'pause', 'seekTo', 'remove');
+  jest.mocked(createAudioPlayer).mockReturnValue(native);
+  const player = openPlayer('file:///take.wav', spies('onPosition', 'onStopped', 'onError'));
+  expect(jest.mocked(createAudioPlayer).mock.calls[0][1].keepAudioSessionActive).toBe(true);
+  await player.play(0);
+  native.emit({ playing: true, currentTime: 2 });
+  native.emit({ playing: false });
+  expect(native.muted).toBe(true);
+  native.emit({ playing: true, currentTime: 2 });
+  expect(native.pause).toHaveBeenCalledTimes(1);
+  await player.play(2000);
+  expect(native.muted).toBe(false);
+});
