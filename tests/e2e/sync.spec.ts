@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { MIN_FREE_BYTES } from '@/core/media/blobs';
 import { bytesSource, uploadAttachment } from '@/core/media/upload';
 import { addNote } from '../support/library';
 import { noteBody } from '../support/notes';
@@ -118,7 +119,7 @@ test('a search can be cancelled, an address typed, skipped media is named, and a
   });
   await addNote(laptop.workspace, 'Panorama', 'wide', null, [id]);
   await addNote(laptop.workspace, 'Chorus');
-  await phone.setFreeBytes(201 << 20);
+  await phone.setFreeBytes(MIN_FREE_BYTES + (1 << 20));
   await laptop.kill();
 
   await button(phone.page, 'Sync now').click();
