@@ -111,9 +111,11 @@ test('kills during saves, imports, recordings, locks and syncs lose nothing that
     expect([savedCount, savedCount + 1]).toContain(Number(stored.title));
     expect(stored.payload).toEqual(notePayload(stored.title));
     savedCount = Number(stored.title);
-    if (await after.lock.gate(folder.id)) await after.lock.grant(folder.id, password);
-    for (const { id, attachmentId, hash } of imported)
+    for (const { id, attachmentId, hash } of imported) {
+      // A note unlocked during a sync can come back locked by itself, from a peer whose folder still was.
+      if ((await after.lock.gate(id))?.open === false) await after.lock.grant(id, password);
       expect(sha256(await after.media.read(id, attachmentId))).toBe(hash);
+    }
     for (const id of received) expect(await after.library.entry(id)).toMatchObject({ title: 'Peer' });
     const recoveredMs = async () =>
       (await after.items.ofKind('recording')).find(({ title }) => title === `Take ${round}`)?.payload
