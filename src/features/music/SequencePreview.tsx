@@ -19,7 +19,7 @@ export function SequencePreview({ preview }: { preview: PreviewOf<'sequence'> })
           {preview.chords.join('  ·  ')}
         </Label>
       )}
-      <View className="flex-row items-end justify-between gap-3">
+      <View className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-1.5">
         <Unmirrored aria-hidden className="h-5 flex-row items-end gap-1">
           {preview.hits.map((hits, step) => (
             <View

@@ -49,11 +49,13 @@ export function WeighInList({ folderId }: { folderId: string | null }): ReactNod
           </TouchName>
           <View className="grow" />
           {earlier && (
-            <Label variant="small" tone="soft">
+            <Label variant="small" tone="soft" className="shrink-0">
               {change(weightKg - earlier.weightKg)}
             </Label>
           )}
-          <Label variant="title">{weight(weightKg)}</Label>
+          <Label variant="title" className="shrink-0">
+            {weight(weightKg)}
+          </Label>
         </Touchable>
         <ActionMenu
           entries={[
