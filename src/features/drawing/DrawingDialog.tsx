@@ -1,9 +1,9 @@
-import { X } from 'lucide-react-native';
+import { Check, X } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Backdrop, Button, IconButton, Label, Layer } from '@/components/ui';
+import { Backdrop, IconButton, Label, Layer } from '@/components/ui';
 import { confirm } from '@/components/ui/feedback';
 import { blankDrawing, type Drawing } from '@/core/drawing';
 import { DrawingPad } from './DrawingPad';
@@ -54,7 +54,13 @@ function OpenPad({ title, drawing: given, onDone, onClose }: DrawingDialogProps)
               {title}
             </Label>
             <HistoryButtons history={history} inDialog />
-            <Button label={t('common.done')} onPress={keep} />
+            <IconButton
+              icon={Check}
+              label={t('common.done')}
+              tone="onAccent"
+              className="bg-accent"
+              onPress={keep}
+            />
           </View>
           <DrawingPad drawing={drawing} onChange={history.change} />
         </View>

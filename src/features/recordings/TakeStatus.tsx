@@ -15,7 +15,7 @@ export function TakePhase(): ReactNode {
   return (
     <View role="status" className="max-w-full flex-row items-center gap-1.5">
       <Glyph icon={ICONS[phase] ?? Ellipsis} size={16} tone={tone} />
-      <Label variant="small" tone={tone} numberOfLines={1} className="shrink">
+      <Label variant="small" tone={tone} className="shrink">
         {t(`recordings.phases.${phase}`)}
       </Label>
     </View>
