@@ -8,7 +8,7 @@ import { KINDS } from '@/core/kinds';
 import { onPagingKeys } from '@/device/pagingKeys';
 import type { VisualKind } from '@/device/pickers';
 import { useFormat } from '@/i18n/useFormat';
-import { EditorScreen } from '../editor/EditorScreen';
+import { EditorFrame } from '../editor/EditorFrame';
 import type { ItemEditor } from '../editor/types';
 import { ExportButton, useOpenFile } from '../files/openFile';
 import { ImagePreview, VideoPreview } from '../files/previews';
@@ -41,7 +41,7 @@ export function AlbumViewer({ editor }: { editor: ItemEditor<VisualKind> }): Rea
   );
 
   return (
-    <EditorScreen
+    <EditorFrame
       editor={editor}
       actions={<ExportButton file={file} />}
       // A protected item shows in no other album.
@@ -65,6 +65,6 @@ export function AlbumViewer({ editor }: { editor: ItemEditor<VisualKind> }): Rea
         />
       </View>
       {choosingAlbums && <AlbumsSheet editor={editor} area={area} onClose={() => setChoosingAlbums(false)} />}
-    </EditorScreen>
+    </EditorFrame>
   );
 }

@@ -12,7 +12,7 @@ import { pickMedia } from '../albums/pickMedia';
 import { HistoryButtons } from '../editor/HistoryButtons';
 import { usePayloadHistory } from '../editor/usePayloadHistory';
 import { useSize } from '../drawing/useSize';
-import { EditorScreen } from '../editor/EditorScreen';
+import { EditorFrame } from '../editor/EditorFrame';
 import type { ItemEditor } from '../editor/types';
 import { BoardCanvas } from './BoardCanvas';
 import { BoardTrays } from './BoardTrays';
@@ -66,7 +66,7 @@ export function BoardEditor({ editor }: { editor: ItemEditor<'board'> }) {
   const history = usePayloadHistory(editor);
   const edits = boardEdits((change) => history.update((board) => withList(board, 'elements', change)));
   return (
-    <EditorScreen editor={editor} actions={<HistoryButtons history={history} />}>
+    <EditorFrame editor={editor} actions={<HistoryButtons history={history} />}>
       <View
         className="flex-1 border-t border-hairline"
         style={{ backgroundColor: ground }}
@@ -74,6 +74,6 @@ export function BoardEditor({ editor }: { editor: ItemEditor<'board'> }) {
       >
         {view && <Board editor={editor} edits={edits} view={view} />}
       </View>
-    </EditorScreen>
+    </EditorFrame>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatOf } from '@/core/files/fileType';
-import { EditorScreen } from '../editor/EditorScreen';
+import { EditorFrame } from '../editor/EditorFrame';
 import type { ItemEditor } from '../editor/types';
 import { SealBar } from '../seal/SealBar';
 import { ExportButton, useOpenFile } from './openFile';
@@ -25,9 +25,9 @@ export function FileViewer({ editor }: { editor: ItemEditor<'file'> }): ReactNod
   const Preview = PREVIEWS[soundOnly ? 'audio' : format];
 
   return (
-    <EditorScreen editor={editor} actions={<ExportButton file={file} />}>
+    <EditorFrame editor={editor} actions={<ExportButton file={file} />}>
       {receipt && <SealBar file={file} receipt={receipt} />}
       <Preview key={file.attachmentId} file={file} />
-    </EditorScreen>
+    </EditorFrame>
   );
 }

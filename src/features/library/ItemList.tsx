@@ -8,7 +8,7 @@ import type { Entry, Folder } from '@/core/library/types';
 import { workspace } from '@/device/connection';
 import { AREA_UI } from '../areas/registry';
 import { RowBody, TileBody } from './CardBody';
-import { CardList } from './CardList';
+import { EntryColumns } from './EntryColumns';
 import { CreateButton } from './CreateButton';
 import { EntryCard } from './EntryCard';
 import { trashEntries } from './entryCommands';
@@ -69,7 +69,7 @@ export function ItemList({
   return (
     <View className="flex-1">
       <LoadFailure error={list.error} className="px-[18px] py-1.5" onRetry={list.retry} />
-      <CardList
+      <EntryColumns
         entries={list.rows}
         layout={layout}
         selection={selection}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { EditorScreen } from '../editor/EditorScreen';
+import { EditorFrame } from '../editor/EditorFrame';
 import type { ItemEditor } from '../editor/types';
 import { MixdownButton } from './MixdownButton';
 import { Sequencer } from './Sequencer';
 
 export function SequenceEditor({ editor }: { editor: ItemEditor<'sequence'> }): ReactNode {
   return (
-    <EditorScreen editor={editor} actions={<MixdownButton title={editor.title} sequence={editor.payload} />}>
+    <EditorFrame editor={editor} actions={<MixdownButton title={editor.title} sequence={editor.payload} />}>
       <Sequencer sequence={editor.payload} onChange={editor.setPayload} />
-    </EditorScreen>
+    </EditorFrame>
   );
 }

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Label, Notice, Sheetlet, useIsWide } from '@/components/ui';
 import { plainText, type NoteNode } from '@/core/notes/document';
 import { useThemeTokens } from '@/theme';
-import { EditorScreen } from '../editor/EditorScreen';
+import { EditorFrame } from '../editor/EditorFrame';
 import type { ItemEditor } from '../editor/types';
 import { NotePage } from './NotePage';
 import { NoteToolbar, UndoButtons } from './NoteToolbar';
@@ -33,16 +33,16 @@ export function NoteEditor({ editor }: { editor: ItemEditor<'note'> }): ReactNod
 
   if (!isEditable) {
     return (
-      <EditorScreen editor={editor}>
+      <EditorFrame editor={editor}>
         <ReadOnlyNote doc={editor.payload.doc} />
-      </EditorScreen>
+      </EditorFrame>
     );
   }
 
   const toolbar = <NoteToolbar link={link} inserts={inserts} />;
   // On a phone the toolbar is last, so it rides on the keyboard, under the thumb.
   return (
-    <EditorScreen
+    <EditorFrame
       editor={editor}
       actions={<UndoButtons link={link} />}
       onTitleDone={() => link.send({ type: 'focus' })}
@@ -55,6 +55,6 @@ export function NoteEditor({ editor }: { editor: ItemEditor<'note'> }): ReactNod
       </View>
       {!isWide && <View className="border-t border-hairline bg-navigation px-1.5">{toolbar}</View>}
       {overlays}
-    </EditorScreen>
+    </EditorFrame>
   );
 }

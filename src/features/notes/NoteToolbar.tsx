@@ -19,7 +19,7 @@ import { ScrollView, View } from 'react-native';
 import { ActionMenu, IconButton, Label, useIsWide, webProps, type MenuEntry } from '@/components/ui';
 import { usePageEvent, type PageLink } from './pageLink';
 import type { Command, ToolbarState } from './protocol';
-import { useDictation } from './useDictation';
+import { useSpeechInput } from './useSpeechInput';
 
 const FORMATS = [
   ['checklist', ListChecks],
@@ -63,7 +63,7 @@ export function NoteToolbar({ link, inserts }: { link: PageLink; inserts: MenuEn
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { active } = useToolbarState(link);
-  const dictation = useDictation(link);
+  const dictation = useSpeechInput(link);
 
   return (
     <View

@@ -10,7 +10,7 @@ import { workspace } from '@/device/connection';
 import { shareUrl } from '@/device/share';
 import { HistoryButtons } from '../editor/HistoryButtons';
 import { usePayloadHistory } from '../editor/usePayloadHistory';
-import { EditorScreen } from '../editor/EditorScreen';
+import { EditorFrame } from '../editor/EditorFrame';
 import type { ItemEditor } from '../editor/types';
 import { EditTools } from './EditTools';
 import { RecordingDeck } from './RecordingDeck';
@@ -45,7 +45,7 @@ export function RecordingEditor({ editor }: { editor: ItemEditor<'recording'> })
   }
 
   return (
-    <EditorScreen
+    <EditorFrame
       editor={editor}
       actions={
         <IconButton
@@ -76,6 +76,6 @@ export function RecordingEditor({ editor }: { editor: ItemEditor<'recording'> })
           />
         </View>
       </ScrollView>
-    </EditorScreen>
+    </EditorFrame>
   );
 }

@@ -8,7 +8,7 @@ import type { Entry, TextRun } from '@/core/library/types';
 import { workspace } from '@/device/connection';
 import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
 import { RowBody } from '../library/CardBody';
-import { CardList } from '../library/CardList';
+import { EntryColumns } from '../library/EntryColumns';
 import { EntryCard } from '../library/EntryCard';
 import { LoadFailure } from '../library/LoadFailure';
 import { useEntryMenu } from '../library/useEntryMenu';
@@ -66,7 +66,7 @@ export function SearchResults({ text, area }: { text: string; area?: Area }): Re
   return (
     <>
       <LoadFailure error={search.error} className="px-[18px] py-1.5" onRetry={search.refetch} />
-      <CardList
+      <EntryColumns
         entries={search.data?.map((hit) => hit.item)}
         empty={<Blank area={area} title={t('library.noResults')} hint={t('library.noResultsHint')} />}
         renderCard={renderCard}

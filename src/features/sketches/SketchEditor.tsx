@@ -8,7 +8,7 @@ import { EXPORT_CANVAS } from '@/theme';
 import { DrawingPad } from '../drawing/DrawingPad';
 import { HistoryButtons } from '../editor/HistoryButtons';
 import { usePayloadHistory } from '../editor/usePayloadHistory';
-import { EditorScreen } from '../editor/EditorScreen';
+import { EditorFrame } from '../editor/EditorFrame';
 import type { ItemEditor } from '../editor/types';
 
 export function SketchEditor({ editor }: { editor: ItemEditor<'sketch'> }) {
@@ -22,7 +22,7 @@ export function SketchEditor({ editor }: { editor: ItemEditor<'sketch'> }) {
   }
 
   return (
-    <EditorScreen
+    <EditorFrame
       editor={editor}
       actions={<HistoryButtons history={history} />}
       menu={[
@@ -30,6 +30,6 @@ export function SketchEditor({ editor }: { editor: ItemEditor<'sketch'> }) {
       ]}
     >
       <DrawingPad drawing={editor.payload} onChange={history.change} />
-    </EditorScreen>
+    </EditorFrame>
   );
 }

@@ -12,7 +12,7 @@ import { workspace } from '@/device/connection';
 import { tap } from '@/device/haptics';
 import { HistoryButtons } from '../editor/HistoryButtons';
 import { usePayloadHistory } from '../editor/usePayloadHistory';
-import { EditorScreen } from '../editor/EditorScreen';
+import { EditorFrame } from '../editor/EditorFrame';
 import type { ItemEditor } from '../editor/types';
 import { PanelCard } from './PanelCard';
 import { PanelSheet } from './PanelSheet';
@@ -37,7 +37,7 @@ export function StoryboardEditor({ editor }: { editor: ItemEditor<'storyboard'> 
   }
 
   return (
-    <EditorScreen editor={editor} actions={<HistoryButtons history={history} />}>
+    <EditorFrame editor={editor} actions={<HistoryButtons history={history} />}>
       {panels.length === 0 ? (
         <Blank area="storyboards" title={t('storyboards.empty')} hint={t('storyboards.emptyHint')} />
       ) : (
@@ -98,6 +98,6 @@ export function StoryboardEditor({ editor }: { editor: ItemEditor<'storyboard'> 
           onClose={() => setOpenId(null)}
         />
       )}
-    </EditorScreen>
+    </EditorFrame>
   );
 }

@@ -6,7 +6,7 @@ import type { Position } from '@/core/tables/address';
 import { isError } from '@/core/tables/values';
 import { useThemeTokens } from '@/theme';
 import { HistoryButtons } from '../editor/HistoryButtons';
-import { EditorScreen } from '../editor/EditorScreen';
+import { EditorFrame } from '../editor/EditorFrame';
 import type { ItemEditor } from '../editor/types';
 import { CellField } from './CellField';
 import { Grid } from './Grid';
@@ -29,7 +29,7 @@ export function TableEditor({ editor }: { editor: ItemEditor<'table'> }): ReactN
   const value = sheet.valueAt(selected);
 
   return (
-    <EditorScreen editor={editor} actions={<HistoryButtons history={history} />}>
+    <EditorFrame editor={editor} actions={<HistoryButtons history={history} />}>
       <View className="flex-1 gap-2.5 px-3 pb-3 pt-1">
         <View className="flex-row items-center gap-1">
           <CellField editing={editing} field={field} />
@@ -51,6 +51,6 @@ export function TableEditor({ editor }: { editor: ItemEditor<'table'> }): ReactN
           <Notice tone="info" message={t(`tables.problems.${value.error}`)} />
         )}
       </View>
-    </EditorScreen>
+    </EditorFrame>
   );
 }

@@ -7,7 +7,7 @@ import { confirm, reportError, toast } from '@/components/ui/feedback';
 import { TRASH_DAYS, type Entry } from '@/core/library/types';
 import { workspace } from '@/device/connection';
 import { RowBody } from '../library/CardBody';
-import { CardList } from '../library/CardList';
+import { EntryColumns } from '../library/EntryColumns';
 import { EntryCard } from '../library/EntryCard';
 import { attempt, restoreEntries } from '../library/entryCommands';
 import { LoadFailure } from '../library/LoadFailure';
@@ -83,7 +83,7 @@ export function TrashScreen(): ReactNode {
         </View>
       )}
       <LoadFailure error={list.error} className="px-[18px] py-1.5" onRetry={list.retry} />
-      <CardList
+      <EntryColumns
         entries={list.rows}
         selection={selection}
         empty={<Blank title={t('library.trashEmpty')} hint={hint} />}

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Button, Label, Sheetlet } from '@/components/ui';
 import { confirm } from '@/components/ui/feedback';
 import { newExercise, totalsOf, type Exercise } from '@/core/workouts/session';
-import { EditorScreen } from '../editor/EditorScreen';
+import { EditorFrame } from '../editor/EditorFrame';
 import type { ItemEditor } from '../editor/types';
 import { DayField } from './DayField';
 import { ExerciseCard } from './ExerciseCard';
@@ -46,7 +46,7 @@ export function SessionEditor({ editor }: { editor: ItemEditor<'workout'> }): Re
   }
 
   return (
-    <EditorScreen editor={editor}>
+    <EditorFrame editor={editor}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="w-full max-w-2xl gap-4 self-center px-[18px] pb-10 pt-2"
@@ -74,6 +74,6 @@ export function SessionEditor({ editor }: { editor: ItemEditor<'workout'> }): Re
           onPress={() => change((all) => [...all, newExercise()])}
         />
       </ScrollView>
-    </EditorScreen>
+    </EditorFrame>
   );
 }

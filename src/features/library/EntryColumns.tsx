@@ -7,7 +7,7 @@ import { columnsFor, GUTTER } from './columns';
 import { useCardKeys } from './useCardKeys';
 import type { Selection } from './useSelection';
 
-interface CardListProps {
+interface EntryColumnsProps {
   entries: Entry[] | undefined;
   layout?: 'list' | 'grid';
   selection?: Selection;
@@ -24,7 +24,7 @@ function Cell({ style: { left, ...style }, ...view }: ViewProps & { style: ViewS
 }
 
 /** A virtualised list of cards, in as many columns as fit. */
-export function CardList({
+export function EntryColumns({
   entries,
   layout = 'list',
   selection,
@@ -32,7 +32,7 @@ export function CardList({
   renderCard,
   onEndReached,
   onDelete,
-}: CardListProps): ReactNode {
+}: EntryColumnsProps): ReactNode {
   const [width, setWidth] = useState(0);
   const columns = columnsFor(width / useTextScale(), layout);
   const keys = useCardKeys(entries ?? [], columns, selection, onDelete);

@@ -22,7 +22,7 @@ function explain(error: string): void {
 }
 
 /** Null unless the interface's language is confirmed to be recognised on the device. */
-export function useDictation(link: PageLink): Dictation | null {
+export function useSpeechInput(link: PageLink): Dictation | null {
   const { locale: wanted } = useFormat();
   const [found, setFound] = useState<{ wanted: string; locale: string | null } | null>(null);
   const [session, setSession] = useState<ReturnType<typeof recogniser.listen> | null>(null);

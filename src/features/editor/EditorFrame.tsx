@@ -21,7 +21,7 @@ import type { ItemEditor } from './types';
 
 const LARGE_TITLE_FROM = 600;
 
-interface EditorScreenProps<K extends Kind> {
+interface EditorFrameProps<K extends Kind> {
   editor: ItemEditor<K>;
   actions?: ReactNode;
   menu?: MenuEntry[];
@@ -31,13 +31,13 @@ interface EditorScreenProps<K extends Kind> {
 }
 
 /** The frame that all editors share. */
-export function EditorScreen<K extends Kind>({
+export function EditorFrame<K extends Kind>({
   editor,
   actions,
   menu = [],
   onTitleDone,
   children,
-}: EditorScreenProps<K>): ReactNode {
+}: EditorFrameProps<K>): ReactNode {
   const { t } = useTranslation();
   const { entry, title, saveError, flush } = editor;
   // Between a phone's buttons, the large size would leave room for one word.
